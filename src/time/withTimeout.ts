@@ -1,0 +1,13 @@
+/** Settles like `promise`, or rejects after `timeoutMs`. */
+export function withTimeout<Result>(
+  promise: Promise<Result>,
+  timeoutMs: number,
+): Promise<Result> {
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(
+      () => reject(new Error(`Timed out after timeoutMs=${timeoutMs}`)),
+      timeoutMs,
+    );
+    promise.then(resolve, reject).finally(() => clearTimeout(timer));
+  });
+}
