@@ -88,7 +88,11 @@ export function formatClockTime(
 /** Formats `hh:mm:ss`. Rounds up, so zero never shows before the target. */
 export function formatCountdown(remainingMs: number): string {
   const seconds = Math.max(0, Math.ceil(remainingMs / SECOND_MS));
-  return [Math.floor(seconds / 3600), Math.floor(seconds / 60) % 60, seconds % 60]
+  return [
+    Math.floor(seconds / 3600),
+    Math.floor(seconds / 60) % 60,
+    seconds % 60,
+  ]
     .map(padTwoDigits)
     .join(':');
 }
