@@ -1,0 +1,54 @@
+- { source: '10:25', moods: [peace], daily: true }
+- { source: '10:58', moods: [gratitude], daily: true }
+- { source: '10:62-64', moods: [fear, sadness] }
+- { source: '10:65', moods: [sadness, anger] }
+- { source: '10:67', moods: [weariness, peace] }
+- { source: '10:107', moods: [fear, anxiety] }
+- { source: '10:109', moods: [patience] }
+- { source: '11:6', moods: [anxiety] }
+- { source: '11:114', moods: [regret] }
+- { source: '11:115', moods: [patience, weariness], daily: true }
+- { source: '11:123', moods: [anxiety], premium: true }
+- { source: '12:86', moods: [sadness, grief] }
+- { source: '12:87', moods: [hope] }
+- { source: '13:28', moods: [peace, anxiety, sadness], daily: true }
+- { source: '14:7', moods: [gratitude] }
+- { source: '14:24-25', moods: [anger], premium: true }
+- { source: '14:38', moods: [loneliness, sadness] }
+- { source: '15:45-48', moods: [weariness, peace, grief], premium: true }
+- { source: '15:85', moods: [anger] }
+- { source: '16:10-11', moods: [gratitude], premium: true }
+- { source: '16:14', moods: [gratitude], premium: true }
+- { source: '16:18', moods: [gratitude], daily: true }
+- { source: '16:53', moods: [gratitude], daily: true }
+- { source: '16:78', moods: [gratitude], daily: true }
+- { source: '16:80', moods: [gratitude, peace], premium: true }
+- { source: '16:90', moods: [], daily: true }
+- { source: '16:96', moods: [grief, patience], daily: true }
+- { source: '16:97', moods: [hope, sadness] }
+- { source: '16:114', moods: [gratitude], daily: true }
+- { source: '16:119', moods: [regret], premium: true }
+- { source: '16:127', moods: [patience, sadness, anger] }
+- { source: '16:128', moods: [loneliness], daily: true }
+- { source: '17:25', moods: [regret] }
+- { source: '17:53', moods: [anger] }
+- { source: '17:70', moods: [gratitude], premium: true }
+- { source: '18:30', moods: [weariness], daily: true }
+- { source: '19:96', moods: [loneliness], daily: true }
+- { source: '20:7', moods: [loneliness] }
+- { source: '20:8', moods: [], daily: true }
+- { source: '20:25-28', moods: [anxiety, weariness] }
+- { source: '20:46', moods: [fear, loneliness, anxiety] }
+- { source: '20:82', moods: [regret], daily: true }
+- { source: '20:112', moods: [fear], premium: true }
+- { source: '21:83-84', moods: [sadness, grief, weariness] }
+- { source: '21:87-88', moods: [sadness, regret] }
+- { source: '21:107', moods: [], daily: true }
+- { source: '22:50', moods: [], daily: true }
+- { source: '22:63', moods: [hope], daily: true }
+- { source: '22:77', moods: [], daily: true }
+- { source: '23:62', moods: [weariness] }
+- { source: '23:96', moods: [anger] }
+- { source: '23:118', moods: [regret], daily: true }
+- { source: '24:22', moods: [anger] }
+- { source: '24:35', moods: [peace] }

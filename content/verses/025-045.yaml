@@ -1,0 +1,36 @@
+- { source: '25:47', moods: [weariness, peace], daily: true }
+- { source: '25:61', moods: [], daily: true }
+- { source: '25:62', moods: [gratitude], daily: true }
+- { source: '25:63', moods: [anger, peace] }
+- { source: '25:71', moods: [regret] }
+- { source: '26:217-220', moods: [loneliness, anxiety] }
+- { source: '28:73', moods: [gratitude, weariness], daily: true }
+- { source: '29:5', moods: [grief, hope] }
+- { source: '29:7', moods: [regret] }
+- { source: '29:57', moods: [grief] }
+- { source: '29:58-59', moods: [patience], premium: true }
+- { source: '29:60', moods: [anxiety], daily: true }
+- { source: '30:17', moods: [], daily: true }
+- { source: '30:21', moods: [peace, gratitude], premium: true }
+- { source: '30:22', moods: [], daily: true }
+- { source: '30:50', moods: [hope, grief] }
+- { source: '31:17', moods: [patience] }
+- { source: '31:22', moods: [anxiety, peace] }
+- { source: '33:3', moods: [anxiety, fear], daily: true }
+- { source: '33:41-42', moods: [peace], daily: true }
+- { source: '33:43', moods: [sadness, loneliness], daily: true }
+- { source: '33:47', moods: [hope], daily: true }
+- { source: '35:2', moods: [hope, anxiety], daily: true }
+- { source: '35:34-35', moods: [sadness, weariness, grief] }
+- { source: '36:82', moods: [hope], daily: true }
+- { source: '39:10', moods: [patience] }
+- { source: '39:53', moods: [regret, hope] }
+- { source: '39:62', moods: [anxiety], daily: true }
+- { source: '41:34', moods: [anger] }
+- { source: '41:36', moods: [anger], premium: true }
+- { source: '41:39', moods: [hope, grief], premium: true }
+- { source: '42:19', moods: [anxiety], daily: true }
+- { source: '42:25', moods: [regret], daily: true }
+- { source: '42:28', moods: [hope, sadness], daily: true }
+- { source: '42:40', moods: [anger] }
+- { source: '42:43', moods: [anger, patience], daily: true }

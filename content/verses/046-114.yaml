@@ -1,0 +1,27 @@
+- { source: '46:13', moods: [fear, sadness], daily: true }
+- { source: '48:4', moods: [peace, anxiety] }
+- { source: '49:10', moods: [anger], daily: true }
+- { source: '50:16', moods: [loneliness, anxiety] }
+- { source: '52:21', moods: [grief] }
+- { source: '55:26-27', moods: [grief] }
+- { source: '55:60', moods: [], daily: true }
+- { source: '57:4', moods: [loneliness] }
+- { source: '57:9', moods: [sadness, hope] }
+- { source: '59:10', moods: [anger, grief] }
+- { source: '60:7', moods: [anger], premium: true }
+- { source: '64:11', moods: [grief, patience] }
+- { source: '64:13', moods: [anxiety, fear], daily: true }
+- { source: '65:2-3', moods: [anxiety, hope] }
+- { source: '66:8', moods: [regret], premium: true }
+- { source: '70:5', moods: [patience], daily: true }
+- { source: '73:10', moods: [anger, patience] }
+- { source: '87:8', moods: [weariness], daily: true }
+- { source: '89:27-30', moods: [peace, grief] }
+- { source: '93:1-5', moods: [sadness, loneliness, hope] }
+- { source: '93:6-8', moods: [gratitude, loneliness] }
+- { source: '94:1-4', moods: [weariness, sadness] }
+- { source: '94:5-6', moods: [hope, weariness, sadness], daily: true }
+- { source: '97:1-5', moods: [] }
+- { source: '103:1-3', moods: [patience] }
+- { source: '113:1-5', moods: [fear] }
+- { source: '114:1-6', moods: [anxiety, fear] }
