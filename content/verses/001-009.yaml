@@ -1,64 +1,88 @@
 - { source: '1:5', moods: [weariness], daily: true }
 - { source: '2:37', moods: [regret] }
-- { source: '2:45-46', moods: [patience], premium: true }
+- { source: '2:45-46', moods: [patience, weariness, grief] }
 - { source: '2:110', moods: [], daily: true }
 - { source: '2:115', moods: [loneliness, peace], daily: true }
-- { source: '2:152', moods: [gratitude, loneliness], daily: true }
+- { source: '2:152', moods: [gratitude, loneliness, peace], daily: true }
 - { source: '2:153', moods: [patience, anxiety, weariness], daily: true }
 - { source: '2:155-157', moods: [grief, patience, sadness] }
 - { source: '2:163', moods: [], daily: true }
 - { source: '2:172', moods: [gratitude], daily: true }
+- { source: '2:177', moods: [patience], premium: true }
 - { source: '2:183', moods: [] }
 - { source: '2:185', moods: [] }
-- { source: '2:186', moods: [loneliness, anxiety, hope] }
+- { source: '2:186', moods: [loneliness, anxiety, sadness] }
 - { source: '2:255', moods: [fear, anxiety, peace] }
+- { source: '2:261', moods: [hope], premium: true }
 - { source: '2:263', moods: [anger], daily: true }
 - { source: '2:268', moods: [anxiety] }
+- { source: '2:269', moods: [], daily: true }
 - { source: '2:277', moods: [fear, sadness], premium: true }
-- { source: '2:286', moods: [weariness, anxiety] }
-- { source: '3:31', moods: [], daily: true }
+- { source: '2:286', moods: [weariness, anxiety, grief] }
+- { source: '3:6', moods: [], daily: true }
+- { source: '3:26-27', moods: [hope] }
+- { source: '3:31', moods: [regret], daily: true }
+- { source: '3:74', moods: [], daily: true }
+- { source: '3:92', moods: [], daily: true }
 - { source: '3:103', moods: [anger, gratitude], premium: true }
+- { source: '3:132', moods: [], daily: true }
 - { source: '3:133-134', moods: [anger] }
 - { source: '3:139', moods: [sadness, weariness], daily: true }
+- { source: '3:145', moods: [grief], premium: true }
 - { source: '3:150', moods: [fear, loneliness] }
-- { source: '3:159', moods: [anger, anxiety] }
+- { source: '3:159', moods: [anger] }
 - { source: '3:173', moods: [fear, anxiety] }
-- { source: '4:17', moods: [regret], premium: true }
+- { source: '3:193', moods: [regret], premium: true }
+- { source: '3:200', moods: [patience] }
 - { source: '4:28', moods: [weariness], daily: true }
 - { source: '4:40', moods: [hope], daily: true }
 - { source: '4:45', moods: [fear] }
 - { source: '4:69', moods: [loneliness, grief], premium: true }
 - { source: '4:106', moods: [regret], daily: true }
 - { source: '4:110', moods: [regret], daily: true }
-- { source: '4:132', moods: [anxiety], daily: true }
+- { source: '4:126', moods: [], daily: true }
+- { source: '4:132', moods: [anxiety, fear], daily: true }
+- { source: '4:147', moods: [gratitude] }
 - { source: '4:148-149', moods: [anger] }
 - { source: '4:175', moods: [hope], premium: true }
 - { source: '5:8', moods: [anger] }
-- { source: '5:9', moods: [hope], daily: true }
+- { source: '5:9', moods: [hope, regret], daily: true }
+- { source: '5:11', moods: [fear], premium: true }
 - { source: '5:39', moods: [regret] }
 - { source: '5:55', moods: [loneliness], premium: true }
+- { source: '5:119', moods: [peace], premium: true }
+- { source: '5:120', moods: [], daily: true }
 - { source: '6:13', moods: [peace], daily: true }
+- { source: '6:48', moods: [fear], premium: true }
 - { source: '6:54', moods: [regret, peace] }
 - { source: '6:97', moods: [gratitude], premium: true }
 - { source: '6:102', moods: [], daily: true }
+- { source: '6:162-163', moods: [peace], premium: true }
 - { source: '7:23', moods: [regret] }
 - { source: '7:42', moods: [weariness], premium: true }
+- { source: '7:43', moods: [gratitude, peace], premium: true }
 - { source: '7:56', moods: [hope] }
-- { source: '7:57', moods: [hope], premium: true }
+- { source: '7:57', moods: [hope, grief], premium: true }
 - { source: '7:128', moods: [patience] }
 - { source: '7:151', moods: [anger, regret] }
-- { source: '7:196', moods: [fear, loneliness] }
+- { source: '7:153', moods: [regret], premium: true }
+- { source: '7:196', moods: [fear, loneliness], daily: true }
 - { source: '7:199', moods: [anger] }
 - { source: '7:200', moods: [anger, anxiety] }
 - { source: '7:201', moods: [anger] }
 - { source: '7:204', moods: [peace], daily: true }
-- { source: '7:205', moods: [peace] }
+- { source: '7:205', moods: [peace], daily: true }
+- { source: '8:9', moods: [fear], premium: true }
+- { source: '8:11', moods: [anxiety, weariness, peace], premium: true }
 - { source: '8:26', moods: [fear, gratitude], premium: true }
 - { source: '8:46', moods: [anger, patience] }
+- { source: '8:62-63', moods: [fear, loneliness], premium: true }
+- { source: '8:64', moods: [fear, loneliness] }
 - { source: '9:40', moods: [sadness, fear, loneliness] }
 - { source: '9:51', moods: [anxiety, fear], daily: true }
 - { source: '9:71', moods: [loneliness], premium: true }
-- { source: '9:72', moods: [grief], premium: true }
-- { source: '9:104', moods: [regret], premium: true }
-- { source: '9:128', moods: [sadness, loneliness] }
+- { source: '9:72', moods: [grief, hope], premium: true }
+- { source: '9:102', moods: [regret], premium: true }
+- { source: '9:104', moods: [regret] }
+- { source: '9:128', moods: [sadness, loneliness, grief] }
 - { source: '9:129', moods: [anxiety, loneliness, fear] }

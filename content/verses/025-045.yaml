@@ -1,36 +1,71 @@
+- { source: '25:20', moods: [patience, anger], premium: true }
 - { source: '25:47', moods: [weariness, peace], daily: true }
+- { source: '25:48-49', moods: [gratitude], premium: true }
 - { source: '25:61', moods: [], daily: true }
 - { source: '25:62', moods: [gratitude], daily: true }
 - { source: '25:63', moods: [anger, peace] }
 - { source: '25:71', moods: [regret] }
+- { source: '26:61-62', moods: [fear, loneliness] }
 - { source: '26:217-220', moods: [loneliness, anxiety] }
-- { source: '28:73', moods: [gratitude, weariness], daily: true }
-- { source: '29:5', moods: [grief, hope] }
-- { source: '29:7', moods: [regret] }
+- { source: '27:79', moods: [], daily: true }
+- { source: '28:67', moods: [regret], premium: true }
+- { source: '28:73', moods: [gratitude, weariness, peace], daily: true }
+- { source: '29:5', moods: [hope] }
+- { source: '29:7', moods: [regret, hope], daily: true }
+- { source: '29:9', moods: [loneliness], premium: true }
+- { source: '29:56', moods: [], daily: true }
 - { source: '29:57', moods: [grief] }
-- { source: '29:58-59', moods: [patience], premium: true }
+- { source: '29:58-59', moods: [patience, weariness], premium: true }
 - { source: '29:60', moods: [anxiety], daily: true }
-- { source: '30:17', moods: [], daily: true }
+- { source: '29:69', moods: [hope] }
+- { source: '30:17', moods: [peace], daily: true }
+- { source: '30:19', moods: [grief] }
 - { source: '30:21', moods: [peace, gratitude], premium: true }
 - { source: '30:22', moods: [], daily: true }
+- { source: '30:23', moods: [weariness], daily: true }
+- { source: '30:48-49', moods: [hope, sadness], premium: true }
 - { source: '30:50', moods: [hope, grief] }
 - { source: '31:17', moods: [patience] }
-- { source: '31:22', moods: [anxiety, peace] }
+- { source: '31:22', moods: [anxiety, peace], daily: true }
 - { source: '33:3', moods: [anxiety, fear], daily: true }
+- { source: '33:21', moods: [], daily: true }
+- { source: '33:35', moods: [patience], premium: true }
 - { source: '33:41-42', moods: [peace], daily: true }
 - { source: '33:43', moods: [sadness, loneliness], daily: true }
 - { source: '33:47', moods: [hope], daily: true }
+- { source: '33:56', moods: [], daily: true }
+- { source: '34:2', moods: [], daily: true }
+- { source: '34:39', moods: [anxiety], premium: true }
 - { source: '35:2', moods: [hope, anxiety], daily: true }
+- { source: '35:9', moods: [grief], premium: true }
+- { source: '35:15', moods: [], daily: true }
+- { source: '35:29-30', moods: [hope], premium: true }
 - { source: '35:34-35', moods: [sadness, weariness, grief] }
+- { source: '35:38', moods: [], daily: true }
+- { source: '36:12', moods: [grief] }
+- { source: '36:36', moods: [], daily: true }
+- { source: '36:40', moods: [peace], daily: true }
+- { source: '36:55-58', moods: [peace], premium: true }
 - { source: '36:82', moods: [hope], daily: true }
-- { source: '39:10', moods: [patience] }
+- { source: '36:83', moods: [grief], daily: true }
+- { source: '38:17', moods: [patience, anger], premium: true }
+- { source: '38:41-43', moods: [weariness, sadness, patience], premium: true }
+- { source: '39:10', moods: [patience, weariness, grief] }
+- { source: '39:33-35', moods: [regret], premium: true }
 - { source: '39:53', moods: [regret, hope] }
+- { source: '39:61', moods: [fear, sadness], premium: true }
 - { source: '39:62', moods: [anxiety], daily: true }
+- { source: '40:8', moods: [grief] }
+- { source: '40:39', moods: [grief] }
+- { source: '40:64', moods: [gratitude] }
+- { source: '41:8', moods: [], daily: true }
+- { source: '41:30-32', moods: [fear, sadness, loneliness] }
 - { source: '41:34', moods: [anger] }
-- { source: '41:36', moods: [anger], premium: true }
 - { source: '41:39', moods: [hope, grief], premium: true }
 - { source: '42:19', moods: [anxiety], daily: true }
 - { source: '42:25', moods: [regret], daily: true }
 - { source: '42:28', moods: [hope, sadness], daily: true }
 - { source: '42:40', moods: [anger] }
 - { source: '42:43', moods: [anger, patience], daily: true }
+- { source: '43:68-70', moods: [fear, sadness, grief], premium: true }
+- { source: '45:13', moods: [gratitude], daily: true }

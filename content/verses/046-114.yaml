@@ -1,27 +1,70 @@
 - { source: '46:13', moods: [fear, sadness], daily: true }
+- { source: '46:15', moods: [gratitude] }
+- { source: '47:2', moods: [regret, sadness], premium: true }
+- { source: '47:7', moods: [weariness], daily: true }
+- { source: '47:17', moods: [], daily: true }
+- { source: '47:19', moods: [regret], premium: true }
 - { source: '48:4', moods: [peace, anxiety] }
 - { source: '49:10', moods: [anger], daily: true }
+- { source: '49:11', moods: [anger], premium: true }
+- { source: '49:12', moods: [anger], premium: true }
 - { source: '50:16', moods: [loneliness, anxiety] }
+- { source: '50:39-40', moods: [patience, anger] }
+- { source: '51:20-21', moods: [], daily: true }
+- { source: '51:22', moods: [anxiety], daily: true }
 - { source: '52:21', moods: [grief] }
+- { source: '54:10', moods: [weariness] }
+- { source: '54:17', moods: [], daily: true }
+- { source: '54:54-55', moods: [peace], premium: true }
+- { source: '55:1-4', moods: [gratitude], daily: true }
+- { source: '55:10-13', moods: [gratitude] }
 - { source: '55:26-27', moods: [grief] }
 - { source: '55:60', moods: [], daily: true }
+- { source: '55:78', moods: [], daily: true }
+- { source: '56:68-70', moods: [gratitude], premium: true }
+- { source: '56:74', moods: [], daily: true }
+- { source: '57:1', moods: [], daily: true }
+- { source: '57:3', moods: [], daily: true }
 - { source: '57:4', moods: [loneliness] }
-- { source: '57:9', moods: [sadness, hope] }
+- { source: '57:5', moods: [], daily: true }
+- { source: '57:6', moods: [loneliness], daily: true }
+- { source: '57:9', moods: [sadness, hope], daily: true }
+- { source: '57:17', moods: [hope], daily: true }
+- { source: '57:21', moods: [regret, hope], premium: true }
+- { source: '57:28', moods: [hope, regret], premium: true }
 - { source: '59:10', moods: [anger, grief] }
+- { source: '59:22', moods: [], daily: true }
+- { source: '59:24', moods: [], daily: true }
 - { source: '60:7', moods: [anger], premium: true }
-- { source: '64:11', moods: [grief, patience] }
+- { source: '62:1', moods: [], daily: true }
+- { source: '62:10', moods: [], daily: true }
+- { source: '64:3', moods: [gratitude], daily: true }
+- { source: '64:4', moods: [loneliness], premium: true }
+- { source: '64:11', moods: [grief, patience, sadness] }
 - { source: '64:13', moods: [anxiety, fear], daily: true }
-- { source: '65:2-3', moods: [anxiety, hope] }
-- { source: '66:8', moods: [regret], premium: true }
+- { source: '65:2-3', moods: [] }
+- { source: '66:8', moods: [regret] }
+- { source: '66:11', moods: [fear], premium: true }
+- { source: '67:15', moods: [gratitude], daily: true }
+- { source: '67:19', moods: [anxiety], premium: true }
+- { source: '68:48-50', moods: [patience], premium: true }
 - { source: '70:5', moods: [patience], daily: true }
+- { source: '73:8', moods: [peace], daily: true }
+- { source: '73:9', moods: [anxiety, fear], daily: true }
 - { source: '73:10', moods: [anger, patience] }
-- { source: '87:8', moods: [weariness], daily: true }
+- { source: '85:13-16', moods: [], daily: true }
+- { source: '87:8', moods: [weariness, anxiety], daily: true }
+- { source: '88:8-16', moods: [weariness], premium: true }
 - { source: '89:27-30', moods: [peace, grief] }
 - { source: '93:1-5', moods: [sadness, loneliness, hope] }
-- { source: '93:6-8', moods: [gratitude, loneliness] }
-- { source: '94:1-4', moods: [weariness, sadness] }
+- { source: '93:6-8', moods: [gratitude, loneliness, sadness] }
+- { source: '93:9-11', moods: [gratitude] }
+- { source: '94:1-4', moods: [weariness, sadness], daily: true }
 - { source: '94:5-6', moods: [hope, weariness, sadness], daily: true }
+- { source: '94:7-8', moods: [], daily: true }
 - { source: '97:1-5', moods: [] }
+- { source: '98:7-8', moods: [grief, peace], premium: true }
 - { source: '103:1-3', moods: [patience] }
+- { source: '112:1-4', moods: [], daily: true }
 - { source: '113:1-5', moods: [fear] }
 - { source: '114:1-6', moods: [anxiety, fear] }
