@@ -1,0 +1,5 @@
+import type { Instant } from '../time/units';
+
+export interface Clock {
+  now(): Instant;
+}

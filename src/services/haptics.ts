@@ -1,0 +1,5 @@
+export type HapticEffect = 'tap' | 'success';
+
+export interface Haptics {
+  play(effect: HapticEffect): void;
+}

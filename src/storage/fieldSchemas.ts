@@ -1,0 +1,9 @@
+import * as v from 'valibot';
+import { isIsoDate } from '../time/isoDate';
+
+export const idSchema = v.pipe(v.string(), v.regex(/^[a-z\d][\w:.-]{0,99}$/i));
+
+export const isoDateSchema = v.pipe(v.string(), v.check(isIsoDate));
+
+/** An instant as `Date.prototype.toISOString` writes it. */
+export const timestampSchema = v.pipe(v.string(), v.isoTimestamp());

@@ -1,0 +1,71 @@
+import type { AppThunk } from '../state/types';
+import { readSlots, readTable } from './readRows';
+import { selectTableStatus } from './selectors';
+import { rowsReceived, tableLoaded, tableLoadFailed } from './storageSlice';
+import { indexRowsById, type Table } from './table';
+import { withDatabase } from './withDatabase';
+
+/** Loads the `atLaunch` tables among `tables`. Rejects if their keys cannot be listed. */
+export function loadLaunchTables(
+  tables: readonly Table[],
+): AppThunk<Promise<void>> {
+  const launchTables = tables.filter(table => table.loading === 'atLaunch');
+  return (dispatch, _, context) =>
+    withDatabase(context, launchTables[0], async database => {
+      const allKeys = await database.getAllKeys();
+      await Promise.all(
+        launchTables.map(async table => {
+          const contents = await readTable(database, table, allKeys);
+          dispatch(tableLoaded({ tableName: table.name, ...contents }));
+        }),
+      );
+    });
+}
+
+/** Loads all of `table` unless it is loaded. Resolves to false if that fails. */
+export function loadTable(table: Table): AppThunk<Promise<boolean>> {
+  return async (dispatch, getState, context) => {
+    try {
+      await withDatabase(context, table, async database => {
+        if (selectTableStatus(getState(), table) !== 'loaded') {
+          const contents = await readTable(
+            database,
+            table,
+            await database.getAllKeys(),
+          );
+          dispatch(tableLoaded({ tableName: table.name, ...contents }));
+        }
+      });
+      return true;
+    } catch {
+      dispatch(tableLoadFailed({ tableName: table.name }));
+      return false;
+    }
+  };
+}
+
+/** Loads only the rows with `ids`. Resolves to false if that fails. */
+export function loadRows(
+  table: Table,
+  ids: string[],
+): AppThunk<Promise<boolean>> {
+  return async (dispatch, _, context) => {
+    try {
+      await withDatabase(context, table, async database => {
+        const slots = await readSlots(database, table, ids);
+        const rows = slots
+          .map(slot => slot.row)
+          .filter(row => row !== undefined);
+        dispatch(
+          rowsReceived({
+            tableName: table.name,
+            rows: indexRowsById(table, rows),
+          }),
+        );
+      });
+      return true;
+    } catch {
+      return false;
+    }
+  };
+}
