@@ -1,9 +1,17 @@
-/**
- * @format
- */
-
+// uuid needs crypto.getRandomValues, which Hermes lacks.
+import 'react-native-get-random-values';
 import { AppRegistry } from 'react-native';
-import App from './App';
 import { name as appName } from './app.json';
+import { registerBackgroundRefresh } from './native/backgroundRefresh';
+import { nativeServices } from './native/services';
+import { App } from './src/App';
+import { createRuntime } from './src/runtime';
 
-AppRegistry.registerComponent(appName, () => App);
+const runtime = createRuntime(nativeServices);
+
+function Root() {
+  return <App runtime={runtime} />;
+}
+
+registerBackgroundRefresh(runtime.refreshInBackground);
+AppRegistry.registerComponent(appName, () => Root);

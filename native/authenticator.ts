@@ -1,0 +1,4 @@
+// SCAFFOLD
+import type { Authenticator } from '../src/services/authenticator';
+
+export const authenticator = {} as Authenticator;

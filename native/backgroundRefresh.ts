@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function registerBackgroundRefresh(
+  _refresh: () => Promise<void>,
+): void {}

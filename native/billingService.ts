@@ -1,0 +1,4 @@
+// SCAFFOLD
+import type { BillingService } from '../src/services/billingService';
+
+export const billingService = {} as BillingService;

@@ -1,0 +1,4 @@
+// SCAFFOLD
+import type { Compass } from '../src/services/compass';
+
+export const compass = {} as Compass;

@@ -1,0 +1,4 @@
+// SCAFFOLD
+import type { ContentSource } from '../src/services/contentSource';
+
+export const contentSource = {} as ContentSource;

@@ -1,0 +1,4 @@
+// SCAFFOLD
+import type { LocationService } from '../src/services/locationService';
+
+export const locationService = {} as LocationService;

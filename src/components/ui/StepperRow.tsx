@@ -1,0 +1,79 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { createThemedStyles } from '../../theme/theme';
+import { RADIUS, SPACING } from '../../theme/tokens';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+interface StepperRowProps {
+  title: string;
+  valueLabel: string;
+  canDecrease?: boolean;
+  canIncrease?: boolean;
+  /** Receives a direction, not a value, so that fast taps add up while a write is pending. */
+  onStep: (direction: -1 | 1) => void;
+}
+
+export function StepperRow({
+  title,
+  valueLabel,
+  canDecrease = true,
+  canIncrease = true,
+  onStep,
+}: StepperRowProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <View style={styles.row}>
+      <Text style={styles.title}>{title}</Text>
+      <View style={styles.stepper}>
+        <IconButton
+          icon="minus"
+          color="accent"
+          label={t('common.decrease', { name: title })}
+          disabled={!canDecrease}
+          onPress={() => onStep(-1)}
+        />
+        <Text
+          aria-live="polite"
+          variant="callout"
+          weight="600"
+          align="center"
+          tabular
+          style={styles.value}
+        >
+          {valueLabel}
+        </Text>
+        <IconButton
+          icon="plus"
+          color="accent"
+          label={t('common.increase', { name: title })}
+          disabled={!canIncrease}
+          onPress={() => onStep(1)}
+        />
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.sm,
+  },
+  title: { maxWidth: '100%' },
+  stepper: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    maxWidth: '100%',
+    borderRadius: RADIUS.control,
+    backgroundColor: colors.accentWash,
+  },
+  value: { flexShrink: 1, minWidth: 60 },
+}));

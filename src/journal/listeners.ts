@@ -1,0 +1,6 @@
+// SCAFFOLD
+import type { StartListening } from '../state/types';
+
+export function registerJournalListeners(
+  _startListening: StartListening,
+): void {}

@@ -1,0 +1,43 @@
+import {
+  getStateFromPath,
+  type LinkingOptions,
+} from '@react-navigation/native';
+import { LINK_PATHS, LINK_PREFIX, type LinkPath } from '../services/links';
+import type { RootStackParamList } from './routes';
+
+/** Drops the query, so that a link can carry no parameter past a lock. */
+export function parseLinkPath(path: string): LinkPath | undefined {
+  const [pathname] = path.toLowerCase().split(/[?#]/);
+  const normalizedPath = pathname.split('/').filter(Boolean).join('/');
+  return LINK_PATHS.find(linkPath => linkPath === normalizedPath);
+}
+
+export const linking: LinkingOptions<RootStackParamList> = {
+  prefixes: [LINK_PREFIX],
+  config: {
+    initialRouteName: 'Tabs',
+    screens: {
+      Tabs: {
+        screens: {
+          Today: 'today',
+          Times: 'times',
+          Journal: 'journal',
+          Programs: 'programs',
+          Calendar: 'calendar',
+        },
+      },
+      MoodPicker: 'moods',
+      MonthTable: 'times/month',
+      Qibla: 'qibla',
+      Dhikr: 'dhikr',
+      JournalEditor: 'journal/new',
+      Favorites: 'favorites',
+      Settings: 'settings',
+      Paywall: 'premium',
+    },
+  },
+  getStateFromPath(path, options) {
+    const linkPath = parseLinkPath(path);
+    return linkPath && getStateFromPath(linkPath, options);
+  },
+};

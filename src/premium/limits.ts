@@ -1,0 +1,9 @@
+// SCAFFOLD
+export type PaywallReason =
+  | 'draws'
+  | 'another'
+  | 'texts'
+  | 'entries'
+  | 'programs'
+  | 'backgrounds'
+  | 'ads';

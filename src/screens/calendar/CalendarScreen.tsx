@@ -1,0 +1,7 @@
+// SCAFFOLD
+import type { ReactElement } from 'react';
+import { Screen } from '../../components/ui/Screen';
+
+export function CalendarScreen(): ReactElement {
+  return <Screen title="Calendar">{null}</Screen>;
+}

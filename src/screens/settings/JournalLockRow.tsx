@@ -1,0 +1,6 @@
+// SCAFFOLD
+import type { ReactElement } from 'react';
+
+export function JournalLockRow(): ReactElement | null {
+  return null;
+}

@@ -1,0 +1,6 @@
+// SCAFFOLD
+import type { StartListening } from '../state/types';
+
+export function registerWidgetListeners(
+  _startListening: StartListening,
+): void {}
