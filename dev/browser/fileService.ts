@@ -1,0 +1,6 @@
+// SCAFFOLD
+import type { FileService } from '../../src/services/fileService';
+
+export function createBrowserFileService(): FileService {
+  return {} as FileService;
+}

@@ -1,0 +1,7 @@
+// SCAFFOLD
+import type { ReactElement } from 'react';
+import type { SectionProps } from './sectionProps';
+
+export function CompassSection(_props: SectionProps): ReactElement | null {
+  return null;
+}

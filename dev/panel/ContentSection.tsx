@@ -1,0 +1,7 @@
+// SCAFFOLD
+import type { ReactElement } from 'react';
+import type { SectionProps } from './sectionProps';
+
+export function ContentSection(_props: SectionProps): ReactElement | null {
+  return null;
+}

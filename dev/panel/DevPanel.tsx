@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { Provider as StoreProvider } from 'react-redux';
+import { Text } from '../../src/components/ui/Text';
+import { SPACING } from '../../src/theme/tokens';
+import { AlertsSection } from './AlertsSection';
+import { BillingSection } from './BillingSection';
+import { ClockSection } from './ClockSection';
+import { CompassSection } from './CompassSection';
+import { ContentSection } from './ContentSection';
+import { DeviceSection } from './DeviceSection';
+import { LocationSection } from './LocationSection';
+import { LockSection } from './LockSection';
+import type { SectionProps } from './sectionProps';
+import { ShareSection } from './ShareSection';
+import { WidgetsSection } from './WidgetsSection';
+
+export function DevPanel(props: SectionProps): ReactElement {
+  return (
+    <StoreProvider store={props.runtime.store}>
+      <ScrollView contentContainerStyle={styles.content}>
+        <Text role="heading" variant="title">
+          Stand-ins
+        </Text>
+        <ClockSection {...props} />
+        <LocationSection {...props} />
+        <DeviceSection {...props} />
+        <BillingSection {...props} />
+        <AlertsSection {...props} />
+        <WidgetsSection {...props} />
+        <CompassSection {...props} />
+        <LockSection {...props} />
+        <ShareSection {...props} />
+        <ContentSection {...props} />
+      </ScrollView>
+    </StoreProvider>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: SPACING.md, padding: SPACING.lg },
+});
