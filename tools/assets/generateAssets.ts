@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 import { ARABIC_FONTS } from '../../src/theme/tokens';
 import { buildAndroidAssets } from './androidAssets';
 import { buildIosAssets } from './iosAssets';
-import { formatJson, readMark, type GeneratedFiles } from './mark';
+import { formatJson, readMark, renderPng, type GeneratedFiles } from './mark';
 
 function readFontFile(path: string): Buffer {
   return readFileSync(`node_modules/@expo-google-fonts/${path}`);
