@@ -1,6 +1,48 @@
-// SCAFFOLD
+import { appResumed, selectIsForeground } from '../state/deviceSlice';
+import { launchSucceeded } from '../state/launchSlice';
 import type { StartListening } from '../state/types';
+import { SECOND_MS } from '../time/units';
+import { journalLocked, selectUnlockSession } from './journalSlice';
+import { selectIsJournalLockEnabled } from './lock';
 
-export function registerJournalListeners(
-  _startListening: StartListening,
-): void {}
+const RESUME_AFTER_PROMPT_TIMEOUT_MS = 3 * SECOND_MS;
+
+export function registerJournalListeners(startListening: StartListening): void {
+  // `inactive` counts as foreground: iOS reports it during its own Face ID prompt.
+  startListening({
+    predicate: (_, state, previousState) =>
+      selectIsForeground(previousState) && !selectIsForeground(state),
+    effect: (_, { dispatch }) => {
+      dispatch(journalLocked());
+    },
+  });
+
+  // Android's passcode screen is another activity, so its result can arrive in
+  // the background. That unlock holds only if the app resumes right after it.
+  startListening({
+    actionCreator: appResumed,
+    effect: (_, { dispatch, getState, extra }) => {
+      const session = selectUnlockSession(getState());
+      if (
+        session &&
+        Math.abs(extra.services.clock.now() - session.startedAt) >
+          RESUME_AFTER_PROMPT_TIMEOUT_MS
+      ) {
+        dispatch(journalLocked());
+      }
+    },
+  });
+
+  // The system captures the preview before JavaScript hears of it, so it is hidden in advance.
+  startListening({
+    predicate: (action, state, previousState) =>
+      launchSucceeded.match(action) ||
+      selectIsJournalLockEnabled(state) !==
+        selectIsJournalLockEnabled(previousState),
+    effect: (_, { getState, extra }) => {
+      extra.services.authenticator.setPreviewHidden(
+        selectIsJournalLockEnabled(getState()),
+      );
+    },
+  });
+}
