@@ -1,5 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { selectLimits } from '../premium/limits';
+import { selectLimits } from '../premium/selectors';
 import type { RootState } from '../state/types';
 import { selectRow, selectRows, selectTableStatus } from '../storage/selectors';
 import { hasUnsavedChanges } from './draftRules';
