@@ -1,0 +1,63 @@
+import { createSelector, lruMemoize } from '@reduxjs/toolkit';
+import { selectHijriConfig } from '../calendar/selectors';
+import { selectCity } from '../places/selectors';
+import {
+  selectCurrentMinute,
+  selectDeviceTimeZone,
+} from '../state/deviceSlice';
+import type { RootState } from '../state/types';
+import { selectDocument } from '../storage/selectors';
+import type { IsoDate } from '../time/isoDate';
+import { getZonedDate } from '../time/timeZone';
+import { calculatePrayerDay } from './calculatePrayerDay';
+import { findPrayerPeriod } from './prayerPeriod';
+import { prayerSettingsDocument } from './tables';
+import type {
+  PrayerConfig,
+  PrayerDay,
+  PrayerPeriod,
+  PrayerSettings,
+} from './types';
+
+export function selectPrayerSettings(state: RootState): PrayerSettings {
+  return selectDocument(state, prayerSettingsDocument);
+}
+
+export const selectPrayerConfig = createSelector(
+  [selectCity, selectPrayerSettings, selectHijriConfig],
+  (city, settings, hijri): PrayerConfig | null =>
+    city && { ...settings, city, hijri },
+);
+
+/** The date on the city's clock; the device's date while there is no city. */
+export function selectCityDate(state: RootState): IsoDate {
+  const timeZone = selectCity(state)?.timeZone ?? selectDeviceTimeZone(state);
+  return getZonedDate(selectCurrentMinute(state), timeZone);
+}
+
+export const selectTodayPrayerDay = createSelector(
+  [selectCityDate, selectPrayerConfig],
+  (date, config): PrayerDay | null =>
+    config && calculatePrayerDay(date, config),
+);
+
+function isSamePeriod(
+  first: PrayerPeriod | null,
+  second: PrayerPeriod | null,
+): boolean {
+  return (
+    first?.previous.at === second?.previous.at &&
+    first?.next.at === second?.next.at &&
+    first?.next.name === second?.next.name
+  );
+}
+
+/** Returns the same reference for as long as the period lasts. */
+export const selectPrayerPeriod = createSelector(
+  [selectCurrentMinute, selectPrayerConfig],
+  (now, config): PrayerPeriod | null => config && findPrayerPeriod(now, config),
+  {
+    memoize: lruMemoize,
+    memoizeOptions: { resultEqualityCheck: isSamePeriod },
+  },
+);

@@ -1,0 +1,41 @@
+import { calendarSettingsDocument } from '../calendar/tables';
+import { updateDocument, type WriteThunk } from '../storage/write';
+import { getDefaultCalendarSource } from './defaults';
+import { MAX_ADJUSTMENT_MINUTES, prayerSettingsDocument } from './tables';
+import type { Madhab, Method, PrayerName } from './types';
+
+/** Also preselects the Hijri calendar that goes with `method`. */
+export function setMethod(method: Method): WriteThunk {
+  return async dispatch => {
+    const isStored = await dispatch(
+      updateDocument(prayerSettingsDocument, { method }),
+    );
+    if (!isStored) {
+      return false;
+    }
+    const source = getDefaultCalendarSource(method);
+    return dispatch(updateDocument(calendarSettingsDocument, { source }));
+  };
+}
+
+export function setMadhab(madhab: Madhab): WriteThunk {
+  return updateDocument(prayerSettingsDocument, { madhab });
+}
+
+/** Moves the adjustment of `name` by one minute, within ±MAX_ADJUSTMENT_MINUTES. */
+export function stepAdjustment(
+  name: PrayerName,
+  direction: -1 | 1,
+): WriteThunk {
+  return updateDocument(prayerSettingsDocument, ({ adjustments }) => {
+    const minutes = adjustments[name] + direction;
+    return Math.abs(minutes) > MAX_ADJUSTMENT_MINUTES
+      ? {}
+      : { adjustments: { ...adjustments, [name]: minutes } };
+  });
+}
+
+export function resetAdjustments(): WriteThunk {
+  const { adjustments } = prayerSettingsDocument.defaultValue;
+  return updateDocument(prayerSettingsDocument, { adjustments });
+}
