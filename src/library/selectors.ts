@@ -1,0 +1,38 @@
+import { createSelector } from '@reduxjs/toolkit';
+import type { RootState } from '../state/types';
+import { selectRow } from '../storage/selectors';
+import { BUILT_IN_BUNDLE } from './builtInBundle';
+import type { ContentBundle, LibraryText, Mood } from './bundleSchema';
+import { retainedTexts } from './tables';
+
+export function selectBundle(state: RootState): ContentBundle {
+  return state.library.downloadedBundle ?? BUILT_IN_BUNDLE;
+}
+
+const selectTextsById = createSelector(
+  [selectBundle],
+  bundle => new Map(bundle.texts.map(text => [text.id, text])),
+);
+
+/** Also finds a withdrawn text, once `useLibraryText` has loaded its retained copy. */
+export function selectTextById(
+  state: RootState,
+  textId: string,
+): LibraryText | undefined {
+  return (
+    selectTextsById(state).get(textId) ??
+    selectRow(state, retainedTexts, textId)
+  );
+}
+
+/** The moods in display order. */
+export const selectMoods = createSelector([selectBundle], bundle =>
+  [...bundle.moods].sort((first, second) => first.order - second.order),
+);
+
+export function selectMoodById(
+  state: RootState,
+  moodId: string | null | undefined,
+): Mood | undefined {
+  return selectBundle(state).moods.find(mood => mood.id === moodId);
+}
