@@ -1,4 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
+import type { CalendarEvent } from '../library/bundleSchema';
+import { selectBundle } from '../library/selectors';
 import type { RootState } from '../state/types';
 import { selectDocument } from '../storage/selectors';
 import { createHijriConfig } from './hijri';
@@ -8,7 +10,11 @@ export function selectCalendarSettings(state: RootState): CalendarSettings {
   return selectDocument(state, calendarSettingsDocument);
 }
 
+export function selectCalendarEvents(state: RootState): CalendarEvent[] {
+  return selectBundle(state).events;
+}
+
 export const selectHijriConfig = createSelector(
-  [selectCalendarSettings],
-  settings => createHijriConfig(settings, []),
+  [selectCalendarSettings, selectBundle],
+  (settings, bundle) => createHijriConfig(settings, bundle.diyanetMonths),
 );

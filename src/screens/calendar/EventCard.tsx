@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { EventOccurrence } from '../../calendar/events';
+import { Card } from '../../components/ui/Card';
+import { useIsLargeText } from '../../components/ui/fontScale';
+import { Icon } from '../../components/ui/Icon';
+import { Text } from '../../components/ui/Text';
+import { selectLanguage } from '../../settings/selectors';
+import { useAppSelector } from '../../state/hooks';
+import { SPACING } from '../../theme/tokens';
+import { EVENT_ICONS } from './eventIcons';
+
+export function EventCard({
+  occurrence,
+}: {
+  occurrence: EventOccurrence;
+}): ReactElement {
+  const { t } = useTranslation();
+  const language = useAppSelector(selectLanguage);
+  const isLargeText = useIsLargeText();
+  const { kind, names, descriptions, isEve } = occurrence;
+  return (
+    <Card tone="accent">
+      <View style={styles.header}>
+        {!isLargeText && (
+          <Icon name={EVENT_ICONS[kind]} size={26} color="accent" />
+        )}
+        <View style={styles.titles}>
+          <Text role="heading" variant="headline">
+            {names[language]}
+          </Text>
+          <Text variant="footnote" weight="600" color="accent">
+            {t(isEve ? 'calendar.eve' : `calendar.kinds.${kind}`)}
+          </Text>
+        </View>
+      </View>
+      <Text variant="callout">{descriptions[language]}</Text>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  titles: { flex: 1 },
+});
