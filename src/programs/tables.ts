@@ -1,4 +1,34 @@
-// SCAFFOLD
 import type { Table } from '../storage/table';
+import {
+  dailyCompletionsSchema,
+  mergeCompletions,
+  type DailyCompletions,
+} from './completions';
+import {
+  keepFurtherProgress,
+  progressSchema,
+  type ProgramProgress,
+} from './progress';
 
-export const PROGRAM_TABLES: Table[] = [];
+/** The current run of each program. */
+export const programProgressTable: Table<ProgramProgress> = {
+  name: 'programProgress',
+  loading: 'atLaunch',
+  schema: progressSchema,
+  getId: progress => progress.programId,
+  merge: keepFurtherProgress,
+};
+
+/** Every completed day, one row per date. Restarting a program leaves it unchanged. */
+export const programCompletionsTable: Table<DailyCompletions> = {
+  name: 'programCompletions',
+  loading: 'onDemand',
+  schema: dailyCompletionsSchema,
+  getId: row => row.date,
+  merge: mergeCompletions,
+};
+
+export const PROGRAM_TABLES: Table[] = [
+  programProgressTable,
+  programCompletionsTable,
+];
