@@ -7,6 +7,7 @@ import {
 import { alertsSlice } from '../alerts/alertsSlice';
 import { journalSlice } from '../journal/journalSlice';
 import { librarySlice } from '../library/librarySlice';
+import { premiumSlice } from '../premium/premiumSlice';
 import { deviceSlice, readDeviceState } from '../state/deviceSlice';
 import { launchSlice } from '../state/launchSlice';
 import type {
@@ -25,6 +26,7 @@ const rootReducer = combineSlices(
   journalSlice,
   launchSlice,
   librarySlice,
+  premiumSlice,
   storageSlice,
 );
 
