@@ -1,0 +1,6 @@
+// SCAFFOLD
+import type { ReactElement } from 'react';
+
+export function QiblaChip(): ReactElement | null {
+  return null;
+}
