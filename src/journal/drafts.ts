@@ -1,4 +1,5 @@
 import { v4 as createUuid } from 'uuid';
+import { retainText } from '../library/retainText';
 import { selectDeviceTimeZone } from '../state/deviceSlice';
 import type { AppThunk, RootState } from '../state/types';
 import { deleteRow, saveRows, type WriteThunk } from '../storage/write';
@@ -110,6 +111,9 @@ export function editDraft(
       ...(isFirstInput && getCreationFields(getState(), now)),
       updatedAt: getNextTimestamp(draft.updatedAt, now),
     };
+    if (isFirstInput && editedDraft.textId !== null) {
+      dispatch(retainText(editedDraft.textId));
+    }
     if (hasUnsavedChanges(editedDraft, entry)) {
       dispatch(storeDraft(editedDraft));
     } else {

@@ -48,6 +48,8 @@ export const journalSlice = createSlice({
       }
     }),
   selectors: {
+    selectHasDraftWriteFailed: (state, id: string) =>
+      id in state.unstoredDrafts,
     selectUnlockSession: state => state.unlockSession,
     selectUnstoredDrafts: state => state.unstoredDrafts,
   },
@@ -59,5 +61,8 @@ export const {
   draftWriteFailed,
   unstoredDraftDropped,
 } = journalSlice.actions;
-export const { selectUnlockSession, selectUnstoredDrafts } =
-  journalSlice.selectors;
+export const {
+  selectHasDraftWriteFailed,
+  selectUnlockSession,
+  selectUnstoredDrafts,
+} = journalSlice.selectors;

@@ -1,13 +1,24 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { selectLimits } from '../premium/selectors';
+import { selectDeviceTimeZone } from '../state/deviceSlice';
 import type { RootState } from '../state/types';
-import { selectRow, selectRows, selectTableStatus } from '../storage/selectors';
+import { filterTableKeys } from '../storage/readRows';
+import {
+  selectDocument,
+  selectRow,
+  selectRows,
+  selectTableStatus,
+  selectUnreadableValues,
+} from '../storage/selectors';
+import type { IsoDate } from '../time/isoDate';
+import { getZonedDate } from '../time/timeZone';
 import { hasUnsavedChanges } from './draftRules';
 import { selectUnstoredDrafts } from './journalSlice';
 import { compareNewestFirst, createEntrySorter } from './sortEntries';
 import {
   journalDrafts,
   journalEntries,
+  lastExport,
   type JournalDraft,
   type JournalEntry,
 } from './tables';
@@ -65,4 +76,19 @@ export function selectIsDraftOverLimit(
     !selectEntryById(state, draft.id) &&
     selectIsEntryLimitReached(state)
   );
+}
+
+export function selectUnreadableEntryCount(state: RootState): number {
+  const keys = selectUnreadableValues(state).map(value => value.key);
+  return (
+    filterTableKeys(journalEntries, keys).length +
+    filterTableKeys(journalDrafts, keys).length
+  );
+}
+
+export function selectLastExportDate(state: RootState): IsoDate | null {
+  const { exportedAt } = selectDocument(state, lastExport);
+  return exportedAt === null
+    ? null
+    : getZonedDate(Date.parse(exportedAt), selectDeviceTimeZone(state));
 }
