@@ -1,2 +1,26 @@
-// SCAFFOLD
-export const lookingBackStates = [];
+import { SAMPLE_HISTORY } from '../../dev/sampleData/lookingBack';
+
+export const lookingBackStates = [
+  {
+    name: 'looking-back-empty',
+    path: 'journal',
+    async prepare({ app, t }) {
+      await app.getButton(t('lookingBack.title')).click();
+      await app.getText(t('lookingBack.emptyDay')).waitFor();
+    },
+  },
+  {
+    name: 'looking-back-month',
+    path: 'journal',
+    scenario: { rows: SAMPLE_HISTORY },
+    async prepare({ app, page, t }) {
+      await app.getButton(t('lookingBack.title')).click();
+      await page
+        .getByRole('radio', {
+          name: t('lookingBack.programDayCount', { count: 1 }),
+        })
+        .click();
+      await app.getText(t('lookingBack.entries')).waitFor();
+    },
+  },
+];

@@ -1,0 +1,77 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pager } from '../../components/time/Pager';
+import { SwipeArea } from '../../components/time/SwipeArea';
+import { Notice } from '../../components/ui/Notice';
+import { loadMonth, selectMonthSummary } from '../../lookingBack/monthSummary';
+import { selectFormatLocale } from '../../settings/selectors';
+import { selectDeviceDate } from '../../state/deviceSlice';
+import { useAppDispatch, useAppSelector } from '../../state/hooks';
+import { formatDate } from '../../time/format';
+import { addMonths, getFirstDateOfMonth, toIsoMonth } from '../../time/isoDate';
+import { DayDetails } from './DayDetails';
+import { MoodGrid } from './MoodGrid';
+import { MoodLegend } from './MoodLegend';
+
+export function MonthView(): ReactElement {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const locale = useAppSelector(selectFormatLocale);
+  const today = useAppSelector(selectDeviceDate);
+  const [selectedDate, setSelectedDate] = useState(today);
+  const [hasLoadFailed, setHasLoadFailed] = useState(false);
+  const month = toIsoMonth(selectedDate);
+  const currentMonth = toIsoMonth(today);
+  const summary = useAppSelector(state => selectMonthSummary(state, month));
+
+  useEffect(() => {
+    if (!hasLoadFailed) {
+      dispatch(loadMonth(month)).then(succeeded =>
+        setHasLoadFailed(!succeeded),
+      );
+    }
+  }, [dispatch, month, hasLoadFailed]);
+
+  function stepMonth(direction: -1 | 1): void {
+    const nextMonth = addMonths(month, direction);
+    if (nextMonth <= currentMonth) {
+      setHasLoadFailed(false);
+      setSelectedDate(
+        nextMonth === currentMonth ? today : getFirstDateOfMonth(nextMonth),
+      );
+    }
+  }
+
+  return (
+    <>
+      <Pager
+        unit="month"
+        title={formatDate(selectedDate, 'monthYear', locale)}
+        hasNext={month < currentMonth}
+        onStep={stepMonth}
+      />
+      {hasLoadFailed && (
+        <Notice
+          tone="warning"
+          message={t('lookingBack.loadFailed')}
+          actions={[
+            {
+              label: t('common.retry'),
+              onPress: () => setHasLoadFailed(false),
+            },
+          ]}
+        />
+      )}
+      <SwipeArea onStep={stepMonth}>
+        <MoodGrid
+          summary={summary}
+          today={today}
+          selectedDate={selectedDate}
+          onSelectDate={setSelectedDate}
+        />
+      </SwipeArea>
+      <MoodLegend summary={summary} />
+      <DayDetails date={selectedDate} day={summary[selectedDate]} />
+    </>
+  );
+}
