@@ -9,7 +9,7 @@ export function selectBundle(state: RootState): ContentBundle {
   return state.library.downloadedBundle ?? BUILT_IN_BUNDLE;
 }
 
-const selectTextsById = createSelector(
+export const selectTextsById = createSelector(
   [selectBundle],
   bundle => new Map(bundle.texts.map(text => [text.id, text])),
 );

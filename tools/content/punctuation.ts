@@ -18,6 +18,13 @@ export function stripAnnotations(text: string): string {
     .trim();
 }
 
+/** The package types some marks as two apostrophes, and German inner ones as `,word’`. */
+function replaceSubstituteMarks(text: string, language: Language): string {
+  return language === 'de'
+    ? text.replace(/:,/g, ': „').replace(/(?<=[.!?])’|’(?=[,.])/g, '"')
+    : text.replace(/''|’’|‘‘/g, '"');
+}
+
 /** The package mixes glyphs, so only the position tells an opening mark from a closing one. */
 function isOpeningMark(text: string, index: number): boolean {
   const previous = text[index - 1] ?? ' ';
@@ -33,7 +40,7 @@ export function normalizeQuotationMarks(
   input: string,
   language: Language,
 ): string {
-  const text = input.replace(/''|’’|‘‘/g, '"');
+  const text = replaceSubstituteMarks(input, language);
   const [opening, closing] = QUOTATION_MARKS[language];
   const marksByIndex = new Map<number, string>();
   const openIndexes: number[] = [];

@@ -1,7 +1,83 @@
-// SCAFFOLD
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, type ScrollView } from 'react-native';
+import { QuoteCard } from '../../components/library/QuoteCard';
+import { useLibraryText } from '../../components/library/useLibraryText';
+import { EmptyState } from '../../components/ui/EmptyState';
 import { Screen } from '../../components/ui/Screen';
+import { selectIsTextLocked } from '../../library/access';
+import { selectMoodById } from '../../library/selectors';
+import type { StackScreenProps } from '../../navigation/routes';
+import { useAppSelector } from '../../state/hooks';
+import { AnotherButton } from './AnotherButton';
+import { LockedText } from './LockedText';
+import { MessageActions } from './MessageActions';
+import { MoodFollowUps } from './MoodFollowUps';
+import { MoodTags } from './MoodTags';
 
-export function MessageScreen(): ReactElement {
-  return <Screen title="Message">{null}</Screen>;
+export function MessageScreen({
+  navigation,
+  route,
+}: StackScreenProps<'Message'>): ReactElement {
+  const { t } = useTranslation();
+  const scrollRef = useRef<ScrollView>(null);
+  const text = useLibraryText(route.params.textId);
+  const mood = useAppSelector(state =>
+    selectMoodById(state, route.params.moodId),
+  );
+  const isLocked = useAppSelector(
+    state => text !== undefined && selectIsTextLocked(state, text),
+  );
+
+  function showText(textId: string): void {
+    navigation.setParams({ textId });
+    scrollRef.current?.scrollTo({ y: 0, animated: false });
+    AccessibilityInfo.announceForAccessibility(t('moods.message.announcement'));
+  }
+
+  if (!text) {
+    return (
+      <Screen title={t('library.search.title')}>
+        <EmptyState
+          icon="book"
+          title={t('library.missing.title')}
+          message={t('library.missing.message')}
+          action={{
+            label: t('library.search.open'),
+            onPress: () => navigation.replace('LibrarySearch'),
+          }}
+        />
+      </Screen>
+    );
+  }
+  const title = t(`library.kinds.${text.kind}`);
+  if (isLocked) {
+    return (
+      <Screen title={title}>
+        <LockedText text={text} />
+      </Screen>
+    );
+  }
+  return (
+    <Screen
+      title={title}
+      scrollRef={scrollRef}
+      footer={
+        <>
+          <MessageActions textId={text.id} moodId={mood?.id} />
+          {mood && (
+            <AnotherButton
+              moodId={mood.id}
+              currentTextId={text.id}
+              onDrawn={showText}
+            />
+          )}
+        </>
+      }
+    >
+      <MoodTags moodIds={mood ? [mood.id] : text.moodIds} />
+      <QuoteCard quote={text} size="large" />
+      {mood && <MoodFollowUps mood={mood} />}
+    </Screen>
+  );
 }

@@ -1,0 +1,47 @@
+import { useNavigation } from '@react-navigation/native';
+import { useRef, useState } from 'react';
+import type { DrawRequest } from '../../moods/drawRules';
+import { drawText } from '../../moods/drawText';
+import { useAppDispatch } from '../../state/hooks';
+
+const DOUBLE_TAP_INTERVAL_MS = 350;
+
+interface DrawControl {
+  /** True while `requestDraw` ignores calls, so that a double tap costs one draw. */
+  isThrottled: boolean;
+  /** Calls `onDrawn` with the text's id, or opens the paywall at a limit. */
+  requestDraw: (
+    request: DrawRequest,
+    onDrawn: (textId: string) => void,
+  ) => Promise<void>;
+}
+
+export function useDrawText(): DrawControl {
+  const dispatch = useAppDispatch();
+  const navigation = useNavigation();
+  const [isThrottled, setIsThrottled] = useState(false);
+  // A second tap can arrive before the state above has rendered.
+  const isThrottledRef = useRef(false);
+
+  function setThrottled(value: boolean): void {
+    isThrottledRef.current = value;
+    setIsThrottled(value);
+  }
+
+  return {
+    isThrottled,
+    async requestDraw(request, onDrawn) {
+      if (isThrottledRef.current) {
+        return;
+      }
+      setThrottled(true);
+      const result = await dispatch(drawText(request));
+      setTimeout(() => setThrottled(false), DOUBLE_TAP_INTERVAL_MS);
+      if (result.status === 'drawn') {
+        onDrawn(result.textId);
+      } else {
+        navigation.navigate('Paywall', { reason: result.reason });
+      }
+    },
+  };
+}
