@@ -12,3 +12,11 @@ export function getPrayerLabel(
     ? t('prayer.names.fajrAtImsak')
     : t(`prayer.names.${name}`);
 }
+
+/** Formats `minutes` with its sign, as in "+5 min". */
+export function formatAdjustment(t: TFunction, minutes: number): string {
+  const sign = minutes > 0 ? '+' : '−';
+  return t('prayer.minutes', {
+    minutes: minutes === 0 ? '0' : `${sign}${Math.abs(minutes)}`,
+  });
+}

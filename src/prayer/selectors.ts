@@ -12,15 +12,21 @@ import { getZonedDate } from '../time/timeZone';
 import { calculatePrayerDay } from './calculatePrayerDay';
 import { findPrayerPeriod } from './prayerPeriod';
 import { prayerSettingsDocument } from './tables';
-import type {
-  PrayerConfig,
-  PrayerDay,
-  PrayerPeriod,
-  PrayerSettings,
+import {
+  PRAYER_NAMES,
+  type PrayerConfig,
+  type PrayerDay,
+  type PrayerPeriod,
+  type PrayerSettings,
 } from './types';
 
 export function selectPrayerSettings(state: RootState): PrayerSettings {
   return selectDocument(state, prayerSettingsDocument);
+}
+
+export function selectAdjustedTimeCount(state: RootState): number {
+  const { adjustments } = selectPrayerSettings(state);
+  return PRAYER_NAMES.filter(name => adjustments[name] !== 0).length;
 }
 
 export const selectPrayerConfig = createSelector(

@@ -1,12 +1,16 @@
 import { calendarSettingsDocument } from '../calendar/tables';
 import { updateDocument, type WriteThunk } from '../storage/write';
 import { getDefaultCalendarSource } from './defaults';
+import { selectPrayerSettings } from './selectors';
 import { MAX_ADJUSTMENT_MINUTES, prayerSettingsDocument } from './tables';
 import type { Madhab, Method, PrayerName } from './types';
 
-/** Also preselects the Hijri calendar that goes with `method`. */
+/** A change of `method` also preselects its Hijri calendar. */
 export function setMethod(method: Method): WriteThunk {
-  return async dispatch => {
+  return async (dispatch, getState) => {
+    if (selectPrayerSettings(getState()).method === method) {
+      return true;
+    }
     const isStored = await dispatch(
       updateDocument(prayerSettingsDocument, { method }),
     );

@@ -37,7 +37,7 @@ export type EstimateRule =
   | 'minimumLength'
   | 'seventhOfNight'
   | 'referenceLatitude'
-  | 'lowSun'
+  | 'noAsrShadow'
   | 'beforeNextFajr';
 
 export type Estimates = Partial<Record<PrayerName, EstimateRule>>;

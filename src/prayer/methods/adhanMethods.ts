@@ -10,7 +10,11 @@ import type { City } from '../../services/geoService';
 import type { IsoDate } from '../../time/isoDate';
 import { DAY_MS, MINUTE_MS } from '../../time/units';
 import type { Madhab, Method } from '../types';
-import { applySeventhOfNight, getNightLength } from './night';
+import {
+  applyMidpointAsr,
+  applySeventhOfNight,
+  getNightLength,
+} from './estimates';
 import {
   getMidnightAltitude,
   getNoonAltitude,
@@ -120,19 +124,6 @@ function fillMissingTwilight(
   }
 }
 
-function fillMissingAsr(
-  { minutes, estimates }: MethodDay,
-  noonAltitude: number,
-): void {
-  if (
-    noonAltitude <= 0 ||
-    !isBetween(minutes.asr, minutes.dhuhr, minutes.maghrib)
-  ) {
-    minutes.asr = (minutes.dhuhr + minutes.maghrib) / 2;
-    estimates.asr = 'lowSun';
-  }
-}
-
 function calculatePolarDay(
   epochDay: number,
   city: City,
@@ -168,6 +159,9 @@ export function calculateAdhanDay(
   }
   const day: MethodDay = { minutes, estimates: {} };
   fillMissingTwilight(day, getMidnightAltitude(lat, sun), parameters);
-  fillMissingAsr(day, getNoonAltitude(lat, sun));
+  const hasShadow = getNoonAltitude(lat, sun) > 0;
+  if (!hasShadow || !isBetween(minutes.asr, minutes.dhuhr, minutes.maghrib)) {
+    applyMidpointAsr(day);
+  }
   return day;
 }

@@ -4,7 +4,11 @@ import type { City } from '../../services/geoService';
 import { DAY_MS } from '../../time/units';
 import type { Madhab } from '../types';
 import { calculateSummerTimes } from './diyanetSummer';
-import { applySeventhOfNight, type TwilightPrayer } from './night';
+import {
+  applyMidpointAsr,
+  applySeventhOfNight,
+  type TwilightPrayer,
+} from './estimates';
 import {
   getMinutesFromNoon,
   getNoonAltitude,
@@ -77,7 +81,7 @@ function calculateAstronomicalDay(
       maghrib: noon + halfDay + DIYANET_MARGINS.maghrib,
       isha: noon + getMinutesFromNoon(-getDiyanetIshaAngle(city), lat, sun),
     },
-    estimates: hasShadow ? {} : { asr: 'lowSun' },
+    estimates: hasShadow ? {} : { asr: 'noAsrShadow' },
   };
 }
 
@@ -107,9 +111,12 @@ function limitDayLength(day: MethodDay, city: City, year: number): void {
   }
 }
 
-/** Covers what no table shows: the far south in summer and the poles in winter. */
-function fillMissingTwilight(day: MethodDay): void {
-  const { fajr, sunrise, maghrib, isha } = day.minutes;
+/** Covers what no table shows: summer in the far south, and the poles. */
+function fillMissingTimes(day: MethodDay): void {
+  const { fajr, sunrise, asr, maghrib, isha } = day.minutes;
+  if (asr >= maghrib) {
+    applyMidpointAsr(day);
+  }
   if (fajr === -Infinity || fajr >= sunrise) {
     applySeventhOfNight(day, 'fajr');
   }
@@ -126,7 +133,7 @@ function calculateRegularDay(
 ): MethodDay {
   const day = calculateAstronomicalDay(epochDay, city, madhab);
   limitDayLength(day, city, year);
-  fillMissingTwilight(day);
+  fillMissingTimes(day);
   return day;
 }
 

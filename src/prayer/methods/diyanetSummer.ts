@@ -1,4 +1,4 @@
-import { getNightLength, type TwilightPrayer } from './night';
+import { getNightLength, type TwilightPrayer } from './estimates';
 import { getMidnightAltitude, getSunPosition, MINUTES_PER_DAY } from './sun';
 import type { DayMinutes } from './types';
 

@@ -18,3 +18,9 @@ export function applySeventhOfNight(
     prayer === 'fajr' ? minutes.sunrise - seventh : minutes.maghrib + seventh;
   estimates[prayer] = 'seventhOfNight';
 }
+
+/** Sets Asr of `day` halfway between Dhuhr and Maghrib. */
+export function applyMidpointAsr({ minutes, estimates }: MethodDay): void {
+  minutes.asr = (minutes.dhuhr + minutes.maghrib) / 2;
+  estimates.asr = 'noAsrShadow';
+}
