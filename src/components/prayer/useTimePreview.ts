@@ -11,7 +11,7 @@ import { getZonedDate } from '../../time/timeZone';
 
 type PreviewTime = (
   name: PrayerName | 'imsak',
-  changes: Partial<PrayerSettings>,
+  changes?: Partial<PrayerSettings>,
 ) => string;
 
 /** Returns a function that formats a time of today in `city` as if `changes` were stored. */

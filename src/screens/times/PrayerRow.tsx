@@ -1,0 +1,107 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useIsLargeText } from '../../components/ui/fontScale';
+import { Text } from '../../components/ui/Text';
+import { findAdjacentDay } from '../../prayer/adjacentDay';
+import { getPrayerLabel } from '../../prayer/labels';
+import { selectPrayerPeriod } from '../../prayer/selectors';
+import type { PrayerConfig, PrayerDay, PrayerName } from '../../prayer/types';
+import { selectFormatLocale } from '../../settings/selectors';
+import { useAppSelector } from '../../state/hooks';
+import { createThemedStyles } from '../../theme/theme';
+import { MIN_TOUCH_SIZE, SPACING } from '../../theme/tokens';
+import { formatClockTime } from '../../time/format';
+import { BellToggle } from './BellToggle';
+import { PrayerCheck } from './PrayerCheck';
+
+interface PrayerRowProps {
+  name: PrayerName;
+  day: PrayerDay;
+  config: PrayerConfig;
+}
+
+export function PrayerRow({ name, day, config }: PrayerRowProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const isLargeText = useIsLargeText();
+  const locale = useAppSelector(selectFormatLocale);
+  const currentTime = useAppSelector(selectPrayerPeriod)?.previous;
+  const isCurrent = currentTime?.name === name && currentTime.date === day.date;
+  const { timeZone } = config.city;
+  const label = getPrayerLabel(t, name, config.method);
+  const adjacentDay = findAdjacentDay(day[name], day.date, timeZone);
+  const color = isCurrent ? 'accent' : 'text';
+  const weight = isCurrent ? '700' : '500';
+
+  function getFastingCaption(): string | undefined {
+    if (name === 'fajr') {
+      return day.imsak === day.fajr
+        ? t('prayer.imsak')
+        : t('prayer.times.imsakAt', {
+            time: formatClockTime(day.imsak, timeZone, locale),
+          });
+    }
+    return name === 'maghrib' ? t('prayer.iftar') : undefined;
+  }
+
+  const caption = getFastingCaption();
+  const labels = (
+    <View style={isLargeText ? styles.stackedLabels : styles.inlineLabels}>
+      <Text variant="headline" color={color} weight={weight}>
+        {label}
+      </Text>
+      {caption !== undefined && caption !== label && (
+        <Text variant="footnote" color="secondaryText" tabular>
+          {caption}
+        </Text>
+      )}
+    </View>
+  );
+
+  return (
+    <View
+      role="group"
+      aria-label={label}
+      style={[styles.row, isCurrent && styles.currentRow]}
+    >
+      {isLargeText && labels}
+      <View style={styles.line}>
+        <View style={styles.slot}>
+          {name !== 'sunrise' && (
+            <PrayerCheck date={day.date} prayer={name} startsAt={day[name]} />
+          )}
+        </View>
+        {!isLargeText && labels}
+        <View style={styles.time}>
+          <Text variant="headline" color={color} weight={weight} tabular>
+            {formatClockTime(day[name], timeZone, locale)}
+          </Text>
+          {adjacentDay && (
+            <Text variant="caption" color="secondaryText">
+              {t(`prayer.${adjacentDay}`)}
+            </Text>
+          )}
+          {isCurrent && (
+            <Text variant="caption" color="accent">
+              {t('prayer.times.current')}
+            </Text>
+          )}
+        </View>
+        <View style={styles.slot}>
+          <BellToggle prayer={name} />
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  row: { justifyContent: 'center', minHeight: 56, padding: SPACING.xs },
+  currentRow: { backgroundColor: colors.accentWash },
+  line: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  slot: { width: MIN_TOUCH_SIZE },
+  inlineLabels: { flexShrink: 1 },
+  stackedLabels: { paddingHorizontal: SPACING.sm, paddingTop: SPACING.xs },
+  time: { flexGrow: 1, alignItems: 'flex-end' },
+}));
