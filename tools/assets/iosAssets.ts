@@ -3,6 +3,7 @@ import {
   LIGHT_COLORS,
   type ColorName,
 } from '../../src/theme/colors';
+import { SKY_PALETTES, type SkyPeriod } from '../../src/theme/skyPalettes';
 import {
   formatJson,
   removeAlphaChannel,
@@ -33,14 +34,14 @@ function toCatalogColor(hex: string): object {
   };
 }
 
-function formatColorSet(name: ColorName): string {
+function formatColorSet(light: string, dark: string): string {
   return formatContents({
     colors: [
-      { idiom: 'universal', color: toCatalogColor(LIGHT_COLORS[name]) },
+      { idiom: 'universal', color: toCatalogColor(light) },
       {
         idiom: 'universal',
         appearances: DARK_APPEARANCE,
-        color: toCatalogColor(DARK_COLORS[name]),
+        color: toCatalogColor(dark),
       },
     ],
   });
@@ -88,21 +89,39 @@ function buildLaunchMark(mark: Mark): GeneratedFiles {
   return files;
 }
 
-export function buildIosAssets(mark: Mark): GeneratedFiles {
-  const colorSets: Record<string, ColorName> = {
-    [`${APP_CATALOG}/ThemePage`]: 'page',
-    [`${WIDGET_CATALOG}/ThemeCard`]: 'card',
-    [`${WIDGET_CATALOG}/ThemeText`]: 'text',
-    [`${WIDGET_CATALOG}/ThemeSecondaryText`]: 'secondaryText',
-    [`${WIDGET_CATALOG}/ThemeAccent`]: 'accent',
-  };
-  const files = {
-    ...buildAppIcon(mark),
-    ...buildLaunchMark(mark),
-  };
-  files[`${WIDGET_CATALOG}/Contents.json`] = formatContents({});
-  for (const [path, name] of Object.entries(colorSets)) {
-    files[`${path}.colorset/Contents.json`] = formatColorSet(name);
+function buildThemeColors(catalog: string, names: ColorName[]): GeneratedFiles {
+  return Object.fromEntries(
+    names.map(name => [
+      `${catalog}/theme-${name}.colorset/Contents.json`,
+      formatColorSet(LIGHT_COLORS[name], DARK_COLORS[name]),
+    ]),
+  );
+}
+
+function buildSkyColors(): GeneratedFiles {
+  const { light, dark } = SKY_PALETTES;
+  const files: GeneratedFiles = {};
+  for (const period of Object.keys(light) as SkyPeriod[]) {
+    for (const part of ['top', 'bottom', 'text'] as const) {
+      files[`${WIDGET_CATALOG}/sky-${period}-${part}.colorset/Contents.json`] =
+        formatColorSet(light[period][part], dark[period][part]);
+    }
   }
   return files;
+}
+
+export function buildIosAssets(mark: Mark): GeneratedFiles {
+  return {
+    ...buildAppIcon(mark),
+    ...buildLaunchMark(mark),
+    ...buildThemeColors(APP_CATALOG, ['page']),
+    ...buildThemeColors(WIDGET_CATALOG, [
+      'card',
+      'text',
+      'secondaryText',
+      'accent',
+    ]),
+    ...buildSkyColors(),
+    [`${WIDGET_CATALOG}/Contents.json`]: formatContents({}),
+  };
 }

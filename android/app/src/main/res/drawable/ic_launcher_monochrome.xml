@@ -3,8 +3,8 @@
     android:width="108dp" android:height="108dp"
     android:viewportWidth="100" android:viewportHeight="100">
     <group android:pivotX="50" android:pivotY="50" android:scaleX="0.64" android:scaleY="0.64">
-        <path android:fillColor="#FFFFFF" android:pathData="M48.2 16.6A18.5 18.5 0 1 0 68.1 41.1A15.2 15.2 0 1 1 48.2 16.6Z" />
-        <path android:fillColor="#FFFFFF" android:pathData="M48.4 80C47.8 65 37 55.5 19 55C19.8 71 30.5 80 48.4 80Z" />
-        <path android:fillColor="#FFFFFF" android:pathData="M51.6 80C52.2 65 63 55.5 81 55C80.2 71 69.5 80 51.6 80Z" />
+        <path android:fillColor="#FFFFFF" android:pathData="M48 17.6A18.5 18.5 0 1 0 67.9 42.1A15.2 15.2 0 1 1 48 17.6Z" />
+        <path android:fillColor="#FFFFFF" android:pathData="M48.4 82C47.8 67 37 57.5 19 57C19.8 73 30.5 82 48.4 82Z" />
+        <path android:fillColor="#FFFFFF" android:pathData="M51.6 82C52.2 67 63 57.5 81 57C80.2 73 69.5 82 51.6 82Z" />
     </group>
 </vector>

@@ -5,22 +5,4 @@
     <color name="text">#E8E5DE</color>
     <color name="secondary_text">#A09D95</color>
     <color name="accent">#46A081</color>
-    <color name="sky_fajr_top">#1E2A55</color>
-    <color name="sky_fajr_bottom">#96607A</color>
-    <color name="sky_fajr_text">#FFFFFF</color>
-    <color name="sky_sunrise_top">#1B456E</color>
-    <color name="sky_sunrise_bottom">#5A7782</color>
-    <color name="sky_sunrise_text">#FFFFFF</color>
-    <color name="sky_dhuhr_top">#154B80</color>
-    <color name="sky_dhuhr_bottom">#3B779B</color>
-    <color name="sky_dhuhr_text">#FFFFFF</color>
-    <color name="sky_asr_top">#24486B</color>
-    <color name="sky_asr_bottom">#8D6C42</color>
-    <color name="sky_asr_text">#FFFFFF</color>
-    <color name="sky_maghrib_top">#2B2757</color>
-    <color name="sky_maghrib_bottom">#B0543F</color>
-    <color name="sky_maghrib_text">#FFFFFF</color>
-    <color name="sky_isha_top">#0A1330</color>
-    <color name="sky_isha_bottom">#22395E</color>
-    <color name="sky_isha_text">#FFFFFF</color>
 </resources>

@@ -5,22 +5,4 @@
     <color name="text">#1A1814</color>
     <color name="secondary_text">#6B6660</color>
     <color name="accent">#1F5F4A</color>
-    <color name="sky_fajr_top">#1E2A55</color>
-    <color name="sky_fajr_bottom">#96607A</color>
-    <color name="sky_fajr_text">#FFFFFF</color>
-    <color name="sky_sunrise_top">#8CC2E8</color>
-    <color name="sky_sunrise_bottom">#FBE7C8</color>
-    <color name="sky_sunrise_text">#12222E</color>
-    <color name="sky_dhuhr_top">#72B4E8</color>
-    <color name="sky_dhuhr_bottom">#D9EEF6</color>
-    <color name="sky_dhuhr_text">#12222E</color>
-    <color name="sky_asr_top">#93BBD8</color>
-    <color name="sky_asr_bottom">#F8D49C</color>
-    <color name="sky_asr_text">#12222E</color>
-    <color name="sky_maghrib_top">#2B2757</color>
-    <color name="sky_maghrib_bottom">#B0543F</color>
-    <color name="sky_maghrib_text">#FFFFFF</color>
-    <color name="sky_isha_top">#0A1330</color>
-    <color name="sky_isha_bottom">#22395E</color>
-    <color name="sky_isha_text">#FFFFFF</color>
 </resources>
