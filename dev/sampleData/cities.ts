@@ -29,3 +29,13 @@ export const SAMPLE_CITIES = {
   reykjavik: createCity('Reykjavík', 'IS', 64.15, -21.94, 'Atlantic/Reykjavik'),
   tromso: createCity('Tromsø', 'NO', 69.65, 18.96, 'Europe/Oslo'),
 };
+
+/** Positions for the GPS stand-in. */
+export const SAMPLE_POSITIONS = {
+  istanbul: { lat: 41.01, lng: 28.98 },
+  berlin: { lat: 52.5, lng: 13.42 },
+  kas: { lat: 36.2, lng: 29.64 },
+  newYork: { lat: 40.71, lng: -74.01 },
+  lakeTuz: { lat: 38.75, lng: 33.33 },
+  atlantic: { lat: 30, lng: -45 },
+};

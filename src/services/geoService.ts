@@ -21,8 +21,23 @@ export interface City extends Coordinates {
   source: 'gps' | 'search';
 }
 
+export interface NearbyCity {
+  city: City;
+  distanceKm: number;
+  population: number;
+}
+
+export interface CityList {
+  /** Returns the matching cities, best first. */
+  search(query: string, language: Language): City[];
+  /** Returns the cities within `radiusKm` of `center`, nearest first. */
+  findNearby(center: Coordinates, radiusKm: number): NearbyCity[];
+}
+
 export interface GeoService {
   /** Resolves to the matching cities, best first. */
   searchCity(query: string, language: Language): Promise<City[]>;
   timeZoneFor(lat: number, lng: number): Promise<string>;
+  /** The bundled list, which answers when `searchCity` does not. It is read once. */
+  loadCityList(): Promise<CityList>;
 }
