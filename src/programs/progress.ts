@@ -57,7 +57,7 @@ export function getCurrentDayIndex(progress: ProgramProgress): number {
  * A `lastCompletedDate` more than MAX_DATE_ROLLBACK_DAYS after `today` came
  * from a wrong clock. It is ignored, or it would block the program until then.
  */
-export function hasCompletedDayToday(
+function hasCompletedDayToday(
   { lastCompletedDate }: ProgramProgress,
   today: IsoDate,
 ): boolean {
