@@ -8,6 +8,7 @@ import { Text } from './Text';
 
 interface StepperRowProps {
   title: string;
+  subtitle?: string;
   valueLabel: string;
   canDecrease?: boolean;
   canIncrease?: boolean;
@@ -17,6 +18,7 @@ interface StepperRowProps {
 
 export function StepperRow({
   title,
+  subtitle,
   valueLabel,
   canDecrease = true,
   canIncrease = true,
@@ -26,7 +28,14 @@ export function StepperRow({
   const styles = useStyles();
   return (
     <View style={styles.row}>
-      <Text style={styles.title}>{title}</Text>
+      <View style={styles.labels}>
+        <Text>{title}</Text>
+        {subtitle !== undefined && (
+          <Text variant="footnote" color="secondaryText" tabular>
+            {subtitle}
+          </Text>
+        )}
+      </View>
       <View style={styles.stepper}>
         <IconButton
           icon="minus"
@@ -67,7 +76,7 @@ const useStyles = createThemedStyles(colors => ({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.sm,
   },
-  title: { maxWidth: '100%' },
+  labels: { maxWidth: '100%' },
   stepper: {
     flexDirection: 'row',
     alignItems: 'center',
