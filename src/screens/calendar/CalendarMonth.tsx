@@ -13,6 +13,7 @@ import { Pager } from '../../components/time/Pager';
 import { SwipeArea } from '../../components/time/SwipeArea';
 import { selectFormatLocale, selectLanguage } from '../../settings/selectors';
 import { useAppSelector } from '../../state/hooks';
+import { SPACING } from '../../theme/tokens';
 import { formatDate } from '../../time/format';
 import {
   addDays,
