@@ -2,6 +2,7 @@ import {
   FREE_ENTITLEMENT,
   type BillingService,
   type Entitlement,
+  type EntitlementListener,
   type EntitlementStatus,
   type Plan,
   type Prices,
@@ -41,6 +42,7 @@ export function createBillingStandIn({
     purchaseOutcome: 'purchased',
     store: 'appStore',
   });
+  let entitlementListener: EntitlementListener | undefined;
 
   async function simulateStoreRequest(): Promise<void> {
     await simulateRequest(controls);
@@ -87,15 +89,28 @@ export function createBillingStandIn({
       : readEntitlement();
   }
 
+  function emitEntitlement(): void {
+    const { status, response } = control.get();
+    const { condition } = controls.get<NetworkState>('network').get();
+    if (status !== 'free' && response === 'normal' && condition === 'online') {
+      entitlementListener?.(readEntitlement());
+    }
+  }
+
+  let previousStatus = control.get().status;
+  control.subscribe(() => {
+    if (control.get().status !== previousStatus) {
+      previousStatus = control.get().status;
+      emitEntitlement();
+    }
+  });
+
   return {
     managementUrl: 'https://apps.apple.com/account/subscriptions',
     getEntitlement,
     restore: getEntitlement,
     async getPrices() {
       await simulateStoreRequest();
-      if (control.get().response === 'empty') {
-        throw new Error('The store lists no products: response is "empty"');
-      }
       return PRICES;
     },
     async purchase(plan, email) {
@@ -113,17 +128,9 @@ export function createBillingStandIn({
         entitlement: { ...readEntitlement(), customerEmail: email },
       };
     },
-    subscribe(listener) {
-      let previousStatus = control.get().status;
-      return control.subscribe(() => {
-        const { status, response } = control.get();
-        const { condition } = controls.get<NetworkState>('network').get();
-        const isReachable = response === 'normal' && condition === 'online';
-        if (status !== previousStatus && isReachable) {
-          listener(readEntitlement());
-        }
-        previousStatus = status;
-      });
+    setEntitlementListener(listener) {
+      entitlementListener = listener;
+      emitEntitlement();
     },
   };
 }

@@ -5,8 +5,8 @@ import type {
 import { DAY_MS, HOUR_MS, type Instant } from '../time/units';
 import type { CachedEntitlement } from './tables';
 
-export const TRUST_DURATION_MS = 7 * DAY_MS;
-
+const TRUST_DURATION_MS = 7 * DAY_MS;
+const CHECK_INTERVAL_MS = HOUR_MS;
 const CLOCK_RECORD_INTERVAL_MS = HOUR_MS;
 
 /** `unverified`: paid at the last check, which is too old to be trusted. */
@@ -17,7 +17,7 @@ export function isPremiumStatus(status: AccessStatus): boolean {
 }
 
 /** The time since the last conclusive answer. Setting the clock back does not reduce it. */
-export function getCacheAgeMs(cached: CachedEntitlement, now: Instant): number {
+function getCacheAgeMs(cached: CachedEntitlement, now: Instant): number {
   if (cached.checkedAt === null) {
     return Infinity;
   }
@@ -38,6 +38,14 @@ export function getAccessStatus(
   return isPremiumStatus(cached.status) && !isTrusted
     ? 'unverified'
     : cached.status;
+}
+
+/** Any status but `active` is always due: a payment may have completed outside the app. */
+export function isCheckDue(cached: CachedEntitlement, now: Instant): boolean {
+  return (
+    cached.status !== 'active' ||
+    getCacheAgeMs(cached, now) >= CHECK_INTERVAL_MS
+  );
 }
 
 /** Stores also answer empty for paying users, so an empty answer alone ends nothing. */

@@ -8,6 +8,12 @@ interface PremiumState {
   unsavedEntitlement: CachedEntitlement | null;
 }
 
+declare module '../state/types' {
+  interface RootState {
+    premium: PremiumState;
+  }
+}
+
 const initialState: PremiumState = {
   hasCheckSettled: false,
   unsavedEntitlement: null,

@@ -37,6 +37,8 @@ export type PurchaseResult =
   | { outcome: 'purchased'; entitlement: Entitlement }
   | { outcome: 'pending' | 'cancelled' };
 
+export type EntitlementListener = (entitlement: Entitlement) => void;
+
 /** Every call rejects if the store fails, and none has a timeout of its own. */
 export interface BillingService {
   /** The store's page for changing or cancelling a subscription. */
@@ -47,9 +49,6 @@ export interface BillingService {
   /** Like `getEntitlement`, but may ask the user to sign in to the store. */
   restore(): Promise<Entitlement>;
   getEntitlement(): Promise<Entitlement>;
-  /**
-   * Calls `listener` when a purchase changes outside `purchase`: a renewal, or
-   * a pending payment that completes. Returns the unsubscribe function.
-   */
-  subscribe(listener: (entitlement: Entitlement) => void): () => void;
+  /** `listener` receives renewals, and pending purchases that complete later. */
+  setEntitlementListener(listener: EntitlementListener): void;
 }
