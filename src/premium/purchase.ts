@@ -3,6 +3,7 @@ import { selectAppState } from '../state/deviceSlice';
 import type { AppThunk } from '../state/types';
 import { MINUTE_MS } from '../time/units';
 import { withTimeout } from '../time/withTimeout';
+import { isPremiumStatus } from './access';
 import {
   BILLING_TIMEOUT_MS,
   refreshEntitlement,
@@ -54,26 +55,23 @@ export function purchasePlan(
 
 export function restorePurchase(): AppThunk<Promise<RestoreOutcome>> {
   return async (dispatch, getState, { services }) => {
-    // An answer that arrives after the timeout is still saved.
-    const request = services.billing
-      .restore()
-      .then(answer => dispatch(saveStoreAnswer(answer)));
-
-    function waitForAnswer(timeoutMs: number): Promise<boolean> {
-      return withTimeout(request, timeoutMs).then(
-        () => true,
-        () => false,
-      );
+    async function requestRestore(): Promise<RestoreOutcome> {
+      const answer = await services.billing.restore();
+      await dispatch(saveStoreAnswer(answer));
+      return isPremiumStatus(answer.status) ? 'restored' : 'notFound';
     }
 
-    let hasAnswer = await waitForAnswer(BILLING_TIMEOUT_MS);
-    // The app is inactive while the store's sign-in dialog covers it.
-    if (!hasAnswer && selectAppState(getState()) !== 'active') {
-      hasAnswer = await waitForAnswer(SIGN_IN_TIMEOUT_MS);
+    // The request outlives a timeout, so a late answer is still saved.
+    const request = requestRestore();
+
+    function waitForOutcome(timeoutMs: number): Promise<RestoreOutcome> {
+      return withTimeout(request, timeoutMs).catch(() => 'unavailable');
     }
-    if (!hasAnswer) {
-      return 'unavailable';
-    }
-    return selectIsPremium(getState()) ? 'restored' : 'notFound';
+
+    const outcome = await waitForOutcome(BILLING_TIMEOUT_MS);
+    const isSignInDialogOpen = selectAppState(getState()) !== 'active';
+    return outcome === 'unavailable' && isSignInDialogOpen
+      ? waitForOutcome(SIGN_IN_TIMEOUT_MS)
+      : outcome;
   };
 }
