@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, type ScrollView } from 'react-native';
 import { QuoteCard } from '../../components/library/QuoteCard';
 import { useLibraryText } from '../../components/library/useLibraryText';
+import { LastTimeCard } from '../../components/lookingBack/LastTimeCard';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { Screen } from '../../components/ui/Screen';
 import { selectIsTextLocked } from '../../library/access';
@@ -78,6 +79,7 @@ export function MessageScreen({
       <MoodTags moodIds={mood ? [mood.id] : text.moodIds} />
       <QuoteCard quote={text} size="large" />
       {mood && <MoodFollowUps mood={mood} />}
+      {mood && <LastTimeCard moodId={mood.id} textId={text.id} />}
     </Screen>
   );
 }
