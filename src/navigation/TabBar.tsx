@@ -11,6 +11,7 @@ import { Touchable } from '../components/ui/Touchable';
 import { createThemedStyles } from '../theme/theme';
 import { RADIUS, SHADOWS, SPACING } from '../theme/tokens';
 import type { TabParamList } from './routes';
+import { TabBarFade } from './TabBarFade';
 
 const TABS = {
   Today: { icon: 'sunrise', labelKey: 'common.tabs.today' },
@@ -40,6 +41,7 @@ export function TabBar({
         { paddingBottom: Math.max(insets.bottom, SPACING.md) },
       ]}
     >
+      <TabBarFade />
       <View role="tablist" style={styles.bar}>
         {state.routes.map((route, index) => {
           const { icon, labelKey } = TABS[route.name as keyof TabParamList];
@@ -91,7 +93,7 @@ const useStyles = createThemedStyles(colors => ({
     borderRadius: RADIUS.sheet,
     borderWidth: 1,
     borderColor: colors.hairline,
-    backgroundColor: colors.card,
+    backgroundColor: colors.raised,
     boxShadow: SHADOWS.floating,
   },
   tab: {

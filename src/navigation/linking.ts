@@ -6,7 +6,7 @@ import { LINK_PATHS, LINK_PREFIX, type LinkPath } from '../services/links';
 import type { RootStackParamList } from './routes';
 
 /** Drops the query, so that a link can carry no parameter past a lock. */
-export function parseLinkPath(path: string): LinkPath | undefined {
+function parseLinkPath(path: string): LinkPath | undefined {
   const [pathname] = path.toLowerCase().split(/[?#]/);
   const normalizedPath = pathname.split('/').filter(Boolean).join('/');
   return LINK_PATHS.find(linkPath => linkPath === normalizedPath);

@@ -1,6 +1,8 @@
 export const LIGHT_COLORS = {
   page: '#FAF7F2',
   card: '#FFFDF9',
+  /** Floats above cards, where a shadow alone is not visible in the dark. */
+  raised: '#FFFFFF',
   text: '#1A1814',
   secondaryText: '#6B6660',
   hairline: '#EDE8DF',
@@ -22,6 +24,7 @@ export type ColorName = keyof Colors;
 export const DARK_COLORS: Colors = {
   page: '#141210',
   card: '#1D1A17',
+  raised: '#26221E',
   text: '#E8E5DE',
   secondaryText: '#A09D95',
   hairline: '#2A2622',
