@@ -1,11 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { TalkToSomeoneRow } from '../../components/moods/TalkToSomeoneRow';
+import { TodaysTexts } from '../../components/moods/TodaysTexts';
 import {
   ManageSubscriptionRow,
   SubscriptionStatusRow,
 } from '../../components/premium/SubscriptionRows';
 import { Button } from '../../components/ui/Button';
-import { Group } from '../../components/ui/Group';
+import { Group, SectionTitle } from '../../components/ui/Group';
 import { Notice } from '../../components/ui/Notice';
 import { Screen } from '../../components/ui/Screen';
 import type { StackScreenProps } from '../../navigation/routes';
@@ -25,6 +27,7 @@ export function PaywallScreen({
   const isPremium = useAppSelector(selectIsPremium);
   const accessStatus = useAppSelector(selectAccessStatus);
   const reason = route.params?.reason ?? 'general';
+  const isDrawLimit = reason === 'draws' || reason === 'another';
 
   if (isPremium) {
     return (
@@ -62,6 +65,15 @@ export function PaywallScreen({
         title={t(`premium.reasons.${reason}.title`)}
         message={t(`premium.reasons.${reason}.message`, { ...FREE_LIMITS })}
       />
+      {isDrawLimit && (
+        <>
+          <TodaysTexts />
+          <Group>
+            <TalkToSomeoneRow />
+          </Group>
+          <SectionTitle>{t('premium.benefits.title')}</SectionTitle>
+        </>
+      )}
       <BenefitsCard />
       <PurchaseForm />
       <SubscriptionTerms />
