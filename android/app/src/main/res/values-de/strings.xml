@@ -1,6 +1,6 @@
 <resources>
     <string name="widget_verse_name">Vers des Tages</string>
-    <string name="widget_verse_description">Jeden Tag ein neuer Vers oder Hadith.</string>
+    <string name="widget_verse_description">Jeden Tag ein neuer Vers aus dem Koran.</string>
     <string name="widget_prayer_name">Gebetszeit</string>
     <string name="widget_prayer_description">Die Zeit bis zum nächsten Gebet.</string>
     <string name="widget_fasting_name">Fasten</string>

@@ -1,6 +1,6 @@
 <resources>
     <string name="widget_verse_name">Günün Ayeti</string>
-    <string name="widget_verse_description">Her gün yeni bir ayet ya da hadis.</string>
+    <string name="widget_verse_description">Her gün Kur’an’dan yeni bir ayet.</string>
     <string name="widget_prayer_name">Namaz Vakti</string>
     <string name="widget_prayer_description">Sıradaki vakte kalan süre.</string>
     <string name="widget_fasting_name">Oruç</string>

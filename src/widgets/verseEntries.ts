@@ -1,0 +1,30 @@
+import { getTranslator } from '../i18n/i18n';
+import { getDailyMessage } from '../library/dailyMessage';
+import { formatCitation } from '../library/formatSource';
+import { listDates } from '../time/isoDate';
+import { getZonedInstant } from '../time/timeZone';
+import type { WidgetInputs } from './selectors';
+import { SNAPSHOT_DAY_COUNT, type VerseEntry } from './types';
+
+/** One entry per date of the device, whose midnight also turns the message on Today. */
+export function buildVerseEntries({
+  bundle,
+  deviceDate,
+  deviceTimeZone,
+  language,
+}: WidgetInputs): VerseEntry[] {
+  const title = getTranslator(language)('widgets.verseTitle');
+  const dates = listDates(deviceDate, SNAPSHOT_DAY_COUNT + 1);
+  const midnights = dates.map(date => getZonedInstant(date, 0, deviceTimeZone));
+  return dates.slice(0, SNAPSHOT_DAY_COUNT).map((date, index) => {
+    const verse = getDailyMessage(date, language, bundle);
+    return {
+      start: midnights[index],
+      end: midnights[index + 1],
+      title,
+      arabic: verse.arabic,
+      text: verse.translations[language],
+      source: formatCitation(verse.source, language, bundle),
+    };
+  });
+}
