@@ -3,7 +3,7 @@ import type { CityRecord, CountryRecord, RegionRecord } from './cityRecord';
 export const COUNTRY_ROW_TAG = '#country';
 export const REGION_ROW_TAG = '#region';
 
-const ROWS_PER_BATCH = 1500;
+const ROWS_PER_BATCH = 1000;
 const BUCKET_PREFIX_LENGTH = 2;
 
 /** A one-letter query matches only cities of 100,000 people or more. */

@@ -6,7 +6,7 @@ import {
 import type { RegionRecord } from './cityRecord';
 import { canonicalizeWords, splitIntoSearchWords } from './searchWords';
 
-const MAX_QUERY_WORD_COUNT = 10;
+const MAX_QUERY_WORD_COUNT = 8;
 
 /** Before a name, "La" and "Al" are articles, not the codes of Laos and Albania. */
 const MIN_LEADING_AREA_KEY_LENGTH = 3;

@@ -6,9 +6,13 @@ const CONNECTOR_WORDS = new Set(
   'a am an auf b bei d de dem den der i im in ob on upon vor'.split(' '),
 );
 
-/** Returns the lower-case ASCII words of `text`. Joined, they form a search key. */
+/** Returns the lower-case ASCII words of `text`. */
 export function splitIntoSearchWords(text: string): string[] {
   return normalizeForSearch(text).match(/[a-z\d]+/g) ?? [];
+}
+
+export function toSearchKey(name: string): string {
+  return splitIntoSearchWords(name).join('');
 }
 
 export function isConnectorWord(word: string): boolean {

@@ -27,6 +27,8 @@ interface Places {
   recentCities: City[];
   /** The device's zone when the user last chose or kept `city`. */
   confirmedDeviceTimeZone: string | null;
+  /** Calculation methods that were offered for a new city and declined. */
+  declinedMethods: string[];
 }
 
 export const placesDocument = defineDocument<Places>({
@@ -35,8 +37,14 @@ export const placesDocument = defineDocument<Places>({
     city: v.nullable(citySchema),
     recentCities: v.array(citySchema),
     confirmedDeviceTimeZone: v.nullable(v.string()),
+    declinedMethods: v.array(v.string()),
   }),
-  defaultValue: { city: null, recentCities: [], confirmedDeviceTimeZone: null },
+  defaultValue: {
+    city: null,
+    recentCities: [],
+    confirmedDeviceTimeZone: null,
+    declinedMethods: [],
+  },
   // Importing a document without a city would restart onboarding.
   merge: (stored, imported) => (imported.city ? imported : stored),
 });

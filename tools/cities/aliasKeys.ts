@@ -1,5 +1,6 @@
+import { toSearchKey } from '../../src/places/searchWords';
 import type { Place } from './geoNames';
-import { listNameKeys, listSuffixKeys, toSearchKey } from './searchKeys';
+import { listNameKeys, listSuffixKeys } from './searchKeys';
 
 /** Alternate names are the bulk of GeoNames, so only larger places keep theirs. */
 const MIN_POPULATION = { europe: 100_000, world: 500_000 };

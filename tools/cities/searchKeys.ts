@@ -2,13 +2,10 @@ import {
   canonicalizeWords,
   isConnectorWord,
   splitIntoSearchWords,
+  toSearchKey,
 } from '../../src/places/searchWords';
 
 const MIN_SUFFIX_KEY_LENGTH = 4;
-
-export function toSearchKey(name: string): string {
-  return splitIntoSearchWords(name).join('');
-}
 
 function expandUmlauts(name: string): string {
   return name.normalize('NFD').replace(/([aou])\u0308/gi, '$1e');
@@ -16,7 +13,7 @@ function expandUmlauts(name: string): string {
 
 /** Returns "frankfurt" for both "Frankfurt am Main" and "Frankfurt (Oder)". */
 function getBaseKey(name: string): string {
-  const words = splitIntoSearchWords(name.split(/[(/,]| City$/)[0]);
+  const words = splitIntoSearchWords(name.split(/[(/,]/)[0]);
   const connectorIndex = words.findIndex(
     (word, index) => index > 0 && word !== 'de' && isConnectorWord(word),
   );

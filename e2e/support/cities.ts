@@ -1,0 +1,12 @@
+/** Types `query` and taps the first result whose label contains `resultLabel`. */
+export async function selectSearchResult(page, query, resultLabel = query) {
+  await page.getByRole('searchbox').fill(query);
+  await page.getByText('GeoNames').waitFor();
+  await page.getByRole('button', { name: resultLabel }).first().click();
+}
+
+/** Opens the City Picker from the Times screen. */
+export async function openCityPicker(page, currentCityName = /stanbul/) {
+  await page.getByRole('button', { name: currentCityName }).first().click();
+  await page.getByRole('searchbox').waitFor();
+}
