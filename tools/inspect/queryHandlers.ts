@@ -5,6 +5,7 @@ import {
   toHijri,
   type HijriConfig,
 } from '../../src/calendar/hijri';
+import { LANGUAGES } from '../../src/i18n/language';
 import { BUILT_IN_BUNDLE } from '../../src/library/builtInBundle';
 import { calculatePrayerDay } from '../../src/prayer/calculatePrayerDay';
 import { getDefaultCalendarSource } from '../../src/prayer/defaults';
@@ -17,6 +18,9 @@ import {
 } from '../../src/prayer/types';
 import { isoDateSchema } from '../../src/storage/fieldSchemas';
 import { isTimeZoneSupported } from '../../src/time/timeZone';
+import { nodeGeoService } from '../cities/nodeGeoService';
+
+type QueryHandler = (query: unknown) => object | Promise<object>;
 
 const DEFAULT_SETTINGS = prayerSettingsDocument.defaultValue;
 
@@ -32,6 +36,11 @@ const timesQuerySchema = v.object({
   lng: v.pipe(v.number(), v.minValue(-180), v.maxValue(180)),
   timeZone: v.pipe(v.string(), v.check(isTimeZoneSupported)),
   country: v.optional(v.string(), ''),
+});
+
+const citiesQuerySchema = v.object({
+  query: v.string(),
+  language: v.optional(v.picklist(LANGUAGES), 'en'),
 });
 
 function createDefaultHijriConfig(method: Method): HijriConfig {
@@ -60,6 +69,11 @@ function handleTimesQuery(query: unknown): object {
   return { ...day, ...Object.fromEntries(timestamps) };
 }
 
+function handleCitiesQuery(query: unknown): Promise<object> {
+  const { query: searchText, language } = v.parse(citiesQuerySchema, query);
+  return nodeGeoService.searchCity(searchText, language);
+}
+
 function handleDaysQuery(query: unknown): object {
   const { date, method } = v.parse(daysQuerySchema, query);
   const config = createDefaultHijriConfig(method);
@@ -67,7 +81,8 @@ function handleDaysQuery(query: unknown): object {
   return { hijri: toHijri(date, config), events: events.map(({ id }) => id) };
 }
 
-export const QUERY_HANDLERS = new Map([
+export const QUERY_HANDLERS = new Map<string, QueryHandler>([
   ['times', handleTimesQuery],
+  ['cities', handleCitiesQuery],
   ['days', handleDaysQuery],
 ]);
