@@ -3,10 +3,10 @@
   icon: dove
   labels: { tr: Huzur, en: Peace, de: Frieden }
 - id: anxiety
-  icon: tangle
+  icon: racing-mind
   labels: { tr: Kaygı, en: Anxiety, de: Sorge }
 - id: gratitude
-  icon: blossom
+  icon: open-hands
   labels: { tr: Şükür, en: Gratitude, de: Dankbarkeit }
 - id: hope
   icon: dawn
@@ -21,7 +21,7 @@
   icon: broken-heart
   labels: { tr: Yas, en: Grief, de: Trauer }
 - id: loneliness
-  icon: boat
+  icon: lone-figure
   labels: { tr: Yalnızlık, en: Loneliness, de: Einsamkeit }
 - id: fear
   icon: lightning

@@ -92,13 +92,6 @@
   en: Eat the meal before dawn, for there is blessing in it.
   de: Nehmt die Mahlzeit vor der Morgendämmerung ein, denn in ihr liegt Segen.
 
-- source: bukhari:2017
-  moods: []
-  ar: تَحَرَّوْا لَيْلَةَ الْقَدْرِ فِي الْوِتْرِ مِنَ الْعَشْرِ الْأَوَاخِرِ مِنْ رَمَضَانَ
-  tr: Kadir Gecesi’ni Ramazan’ın son on gününün tek gecelerinde arayın.
-  en: Seek Laylat al-Qadr in the odd nights of the last ten of Ramadan.
-  de: Sucht die Nacht der Bestimmung in den ungeraden der letzten zehn Nächte des Ramadan.
-
 - source: bukhari:2442
   moods: [loneliness]
   premium: true

@@ -92,13 +92,6 @@
   en: Successful is the one who submits to Allah, is provided with enough, and whom Allah makes content with what He has given.
   de: Erfolgreich ist, wer sich Allah ergibt, genug zum Leben erhält und von Allah mit dem zufrieden gemacht wird, was Er ihm gegeben hat.
 
-- source: muslim:1079a
-  moods: []
-  ar: إِذَا جَاءَ رَمَضَانُ فُتِّحَتْ أَبْوَابُ الْجَنَّةِ وَغُلِّقَتْ أَبْوَابُ النَّارِ وَصُفِّدَتِ الشَّيَاطِينُ
-  tr: Ramazan gelince cennetin kapıları açılır, cehennemin kapıları kapanır ve şeytanlar zincire vurulur.
-  en: When Ramadan comes, the gates of Paradise are opened, the gates of the Fire are closed and the devils are chained.
-  de: Wenn der Ramadan kommt, werden die Tore des Paradieses geöffnet, die Tore des Feuers geschlossen und die Satane in Ketten gelegt.
-
 - source: muslim:1468b
   moods: [anger]
   premium: true

@@ -42,7 +42,6 @@
 - { source: '64:4', moods: [loneliness], premium: true }
 - { source: '64:11', moods: [grief, patience, sadness] }
 - { source: '64:13', moods: [anxiety, fear], daily: true }
-- { source: '65:2-3', moods: [] }
 - { source: '66:8', moods: [regret] }
 - { source: '66:11', moods: [fear], premium: true }
 - { source: '67:15', moods: [gratitude], daily: true }

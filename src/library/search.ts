@@ -1,8 +1,13 @@
-import { weakMapMemoize } from '@reduxjs/toolkit';
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import { getTranslator } from '../i18n/i18n';
 import { LANGUAGES, type Language } from '../i18n/language';
+import { selectLimits } from '../premium/selectors';
+import { selectLanguage } from '../settings/selectors';
+import type { RootState } from '../state/types';
 import { normalizeForSearch } from '../text/normalizeForSearch';
+import { isTextLocked } from './access';
 import type { ContentBundle, LibraryText } from './bundleSchema';
+import { selectBundle } from './selectors';
 import { parseSource, type HadithCollection, type VerseRange } from './source';
 
 interface Query {
@@ -163,3 +168,20 @@ export function searchTexts(
     ]),
   );
 }
+
+/** The ids of the matching texts, with locked ones last. */
+export const selectSearchResultIds = createSelector(
+  [
+    (_: RootState, input: string) => input,
+    selectLanguage,
+    selectBundle,
+    selectLimits,
+  ],
+  (input, language, bundle, limits) => {
+    const texts = searchTexts(input, language, bundle);
+    return [
+      ...texts.filter(text => !isTextLocked(text, limits)),
+      ...texts.filter(text => isTextLocked(text, limits)),
+    ].map(text => text.id);
+  },
+);

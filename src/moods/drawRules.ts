@@ -1,3 +1,4 @@
+import { isTextLocked } from '../library/access';
 import type { LibraryText } from '../library/bundleSchema';
 import type { Limits } from '../premium/limits';
 import type { IsoDate } from '../time/isoDate';
@@ -79,7 +80,7 @@ export function resolveDraw(
 
   const candidateIds = texts
     .filter(text => text.moodIds.includes(moodId))
-    .filter(text => limits.premiumTexts || !text.premium)
+    .filter(text => !isTextLocked(text, limits))
     .map(text => text.id);
   // A reopened text, or one whose draw could not be stored, may not be listed as recent.
   const recentTextIds = currentTextId

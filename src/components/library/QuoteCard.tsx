@@ -16,6 +16,9 @@ import { Card } from '../ui/Card';
 import { Divider } from '../ui/Divider';
 import { Text } from '../ui/Text';
 
+/** A longer translation is set at the regular size, so that it starts on the first screen. */
+const MAX_LARGE_LENGTH = 280;
+
 interface QuoteCardProps {
   quote: Quote;
   title?: string;
@@ -34,7 +37,8 @@ export function QuoteCard({
   const language = useAppSelector(selectLanguage);
   const bundle = useAppSelector(selectBundle);
   const { citation, credit } = formatSource(quote, language, bundle);
-  const isLarge = size === 'large';
+  const translation = getTranslation(quote, language);
+  const isLarge = size === 'large' && translation.length <= MAX_LARGE_LENGTH;
   return (
     <Card>
       {(title !== undefined || actions !== undefined) && (
@@ -51,7 +55,7 @@ export function QuoteCard({
         {getArabic(quote)}
       </ArabicText>
       <Text selectable variant={isLarge ? 'reading' : 'body'}>
-        {getTranslation(quote, language)}
+        {translation}
       </Text>
       <Divider />
       <View style={styles.source}>

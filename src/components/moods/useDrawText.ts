@@ -35,8 +35,9 @@ export function useDrawText(): DrawControl {
         return;
       }
       setThrottled(true);
-      const result = await dispatch(drawText(request));
-      setTimeout(() => setThrottled(false), DOUBLE_TAP_INTERVAL_MS);
+      const result = await dispatch(drawText(request)).finally(() =>
+        setTimeout(() => setThrottled(false), DOUBLE_TAP_INTERVAL_MS),
+      );
       if (result.status === 'drawn') {
         onDrawn(result.textId);
       } else {

@@ -5,9 +5,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { TextList } from '../../components/library/TextList';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { Text } from '../../components/ui/Text';
-import { searchTexts } from '../../library/search';
-import { selectBundle } from '../../library/selectors';
-import { selectLanguage } from '../../settings/selectors';
+import { selectSearchResultIds } from '../../library/search';
 import { useAppSelector } from '../../state/hooks';
 import { GUTTER, SPACING } from '../../theme/tokens';
 
@@ -18,10 +16,8 @@ export const SearchResults = memo(function SearchResultsContent({
   query: string;
 }): ReactElement {
   const { t } = useTranslation();
-  const language = useAppSelector(selectLanguage);
-  const bundle = useAppSelector(selectBundle);
   const listRef = useRef<FlashListRef<string>>(null);
-  const textIds = searchTexts(query, language, bundle).map(text => text.id);
+  const textIds = useAppSelector(state => selectSearchResultIds(state, query));
 
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });

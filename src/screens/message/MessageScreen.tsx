@@ -4,6 +4,7 @@ import { AccessibilityInfo, type ScrollView } from 'react-native';
 import { QuoteCard } from '../../components/library/QuoteCard';
 import { useLibraryText } from '../../components/library/useLibraryText';
 import { LastTimeCard } from '../../components/lookingBack/LastTimeCard';
+import { Divider } from '../../components/ui/Divider';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { Screen } from '../../components/ui/Screen';
 import { selectIsTextLocked } from '../../library/access';
@@ -65,6 +66,7 @@ export function MessageScreen({
       scrollRef={scrollRef}
       footer={
         <>
+          <Divider />
           <MessageActions textId={text.id} moodId={mood?.id} />
           {mood && (
             <AnotherButton

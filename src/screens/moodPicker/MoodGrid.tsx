@@ -43,7 +43,7 @@ export function MoodGrid(): ReactElement {
           ]}
         >
           <View style={styles.badge}>
-            <MoodIcon mood={mood} size={32} color="accent" />
+            <MoodIcon mood={mood} size={36} color="accent" />
           </View>
           <Text variant="callout" weight="500" align="center">
             {mood.labels[language]}
