@@ -6,7 +6,7 @@ export const calendarStates = [
     scenario: { now: '2027-03-02T10:00:00+03:00' },
     async prepare({ app, page, t }) {
       await page.getByRole('radio').nth(4).click();
-      await app.getText(t('calendar.eve')).waitFor();
+      await app.getText(t('calendar.eveOnOtherDate')).waitFor();
     },
   },
   {

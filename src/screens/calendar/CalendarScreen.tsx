@@ -54,7 +54,7 @@ export function CalendarScreen(): ReactElement {
         selectedDate={selectedDate}
         onSelectDate={handleSelectDate}
       />
-      <DayDetails date={selectedDate} />
+      <DayDetails date={selectedDate} isToday={selectedDate === today} />
       <UpcomingEvents today={today} onSelectDate={handleJumpToDate} />
       <SourceNote />
       <AdBanner />

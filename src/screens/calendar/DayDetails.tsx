@@ -19,7 +19,12 @@ import { formatDate } from '../../time/format';
 import type { IsoDate } from '../../time/isoDate';
 import { EventCard } from './EventCard';
 
-export function DayDetails({ date }: { date: IsoDate }): ReactElement {
+interface DayDetailsProps {
+  date: IsoDate;
+  isToday: boolean;
+}
+
+export function DayDetails({ date, isToday }: DayDetailsProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const locale = useAppSelector(selectFormatLocale);
@@ -38,7 +43,11 @@ export function DayDetails({ date }: { date: IsoDate }): ReactElement {
         </Text>
       </View>
       {getEventsOnDate(date, config, bundle.events).map(occurrence => (
-        <EventCard key={occurrence.id} occurrence={occurrence} />
+        <EventCard
+          key={occurrence.id}
+          occurrence={occurrence}
+          isToday={isToday}
+        />
       ))}
       {supplication && (
         <QuoteCard

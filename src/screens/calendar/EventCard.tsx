@@ -11,15 +11,20 @@ import { useAppSelector } from '../../state/hooks';
 import { SPACING } from '../../theme/tokens';
 import { EVENT_ICONS } from './eventIcons';
 
+interface EventCardProps {
+  occurrence: EventOccurrence;
+  isToday: boolean;
+}
+
 export function EventCard({
   occurrence,
-}: {
-  occurrence: EventOccurrence;
-}): ReactElement {
+  isToday,
+}: EventCardProps): ReactElement {
   const { t } = useTranslation();
   const language = useAppSelector(selectLanguage);
   const isLargeText = useIsLargeText();
   const { kind, names, descriptions, isEve } = occurrence;
+  const eveCaption = t(isToday ? 'calendar.eve' : 'calendar.eveOnOtherDate');
   return (
     <Card tone="accent">
       <View style={styles.header}>
@@ -31,7 +36,7 @@ export function EventCard({
             {names[language]}
           </Text>
           <Text variant="footnote" weight="600" color="accent">
-            {t(isEve ? 'calendar.eve' : `calendar.kinds.${kind}`)}
+            {isEve ? eveCaption : t(`calendar.kinds.${kind}`)}
           </Text>
         </View>
       </View>
