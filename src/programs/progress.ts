@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { PROGRAM_DAY_COUNT } from '../library/bundleSchema';
 import {
   idSchema,
   isoDateSchema,
@@ -6,8 +7,6 @@ import {
 } from '../storage/fieldSchemas';
 import { countDaysBetween, type IsoDate } from '../time/isoDate';
 import type { Instant } from '../time/units';
-
-export const PROGRAM_DAY_COUNT = 7;
 
 /** Travelling west can move the device's date back by this many days. */
 const MAX_DATE_ROLLBACK_DAYS = 1;
