@@ -1,3 +1,4 @@
+import { EXHAUSTED_DRAW_STATE } from '../dev/sampleData/draws';
 import { expect, test } from './support/fixtures';
 
 const getEmailField = page =>
@@ -39,7 +40,7 @@ test('an invalid e-mail address shows its error and starts no purchase', async (
   await app.open('premium');
   await getEmailField(page).fill('ayse@');
   await app.getButton('Subscribe').click();
-  await expect(page.getByRole('alert')).toContainText('Enter an address like');
+  await expect(page.getByRole('alert')).toContainText('Check the address');
   await expect(getEmailField(page)).toBeFocused();
   expect((await app.getControl('billing')).status).toBe('free');
 });
@@ -147,4 +148,33 @@ test('Close leaves the paywall', async ({ app, page }) => {
   await app.open('premium');
   await app.getButton('Close').click();
   await expect(page).toHaveURL(/today/);
+});
+
+test.describe('at the draw limit', () => {
+  test.beforeEach(async ({ app }) => {
+    await app.open('moods', { documents: { drawState: EXHAUSTED_DRAW_STATE } });
+    await app.getButton('Patience').click();
+    await app.getButton('Subscribe').waitFor();
+  });
+
+  test('the paywall names the limit and offers the helpline', async ({
+    page,
+  }) => {
+    await expect(page.getByText('3 times a day for free')).toBeVisible();
+    await expect(
+      page.getByRole('button', { name: 'Talk to someone' }),
+    ).toBeVisible();
+  });
+
+  test('the paywall reopens a text drawn today', async ({ app, page }) => {
+    await page.getByRole('button', { name: '13:28' }).click();
+    await expect(app.getButton('Another')).toBeVisible();
+  });
+
+  test('a purchase lifts the limit at once', async ({ app }) => {
+    await app.getButton('Subscribe').click();
+    await app.getButton('Continue').click();
+    await app.getButton('Patience').click();
+    await expect(app.getButton('Another')).toBeVisible();
+  });
 });

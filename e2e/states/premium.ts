@@ -1,3 +1,5 @@
+import { EXHAUSTED_DRAW_STATE } from '../../dev/sampleData/draws';
+
 const waitForPrices = ({ page }) => page.getByRole('radio').first().waitFor();
 
 const scrollToAdBanner = ({ page }) =>
@@ -9,6 +11,17 @@ const scrollToAdBanner = ({ page }) =>
 
 export const premiumStates = [
   { name: 'premium-paywall', path: 'premium', prepare: waitForPrices },
+  {
+    name: 'premium-paywall-draw-limit',
+    path: 'moods',
+    scenario: { documents: { drawState: EXHAUSTED_DRAW_STATE } },
+    async prepare({ page }) {
+      await page
+        .getByRole('button', { name: /^(Patience|Sabır|Geduld)$/ })
+        .click();
+      await waitForPrices({ page });
+    },
+  },
   {
     name: 'premium-paywall-email-error',
     path: 'premium',

@@ -9,7 +9,7 @@ import {
   entitlementSaved,
   entitlementSaveFailed,
 } from './premiumSlice';
-import { selectEntitlement } from './selectors';
+import { selectEntitlement, selectIsPremium } from './selectors';
 import { entitlementDocument, type CachedEntitlement } from './tables';
 
 export const BILLING_TIMEOUT_MS = 8 * SECOND_MS;
@@ -39,12 +39,15 @@ export function saveStoreAnswer(answer: Entitlement): AppThunk<Promise<void>> {
 
 /** A failure or a timeout keeps the cached entitlement. */
 export function refreshEntitlement(): AppThunk<Promise<void>> {
-  return async (dispatch, _, { services }) => {
+  return async (dispatch, getState, { services }) => {
+    const wasPremium = selectIsPremium(getState());
     const answer = await withTimeout(
       services.billing.getEntitlement(),
       BILLING_TIMEOUT_MS,
     ).catch(() => null);
-    if (answer) {
+    // A purchase that completed during the request is newer than `answer`.
+    const isStale = !wasPremium && selectIsPremium(getState());
+    if (answer && !isStale) {
       await dispatch(saveStoreAnswer(answer));
     }
     dispatch(checkSettled());

@@ -89,6 +89,23 @@ test('a resume finds a purchase that completed outside the app', async () => {
   expect(app.select(selectIsPremium)).toBe(true);
 });
 
+test('an expired answer that was in flight does not undo a purchase', async () => {
+  const app = await startTestApp({
+    controls: { billing: { status: 'expired' } },
+  });
+  const { billing } = app.runtime.services;
+  const expiredAnswer = await billing.getEntitlement();
+  jest
+    .spyOn(billing, 'getEntitlement')
+    .mockReturnValue(
+      new Promise(resolve => setTimeout(resolve, 2000, expiredAnswer)),
+    );
+  await app.resume();
+  await app.setControl('billing', { status: 'active' });
+  await jest.advanceTimersByTimeAsync(2000);
+  expect(app.select(selectIsPremium)).toBe(true);
+});
+
 test('a clock set back does not extend the trust across a restart', async () => {
   const app = await startSubscriberApp('failure');
   await app.setNow('2026-06-01T07:00:00Z');

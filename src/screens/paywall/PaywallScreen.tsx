@@ -8,7 +8,6 @@ import {
 } from '../../components/premium/SubscriptionRows';
 import { Button } from '../../components/ui/Button';
 import { Group, SectionTitle } from '../../components/ui/Group';
-import { Notice } from '../../components/ui/Notice';
 import { Screen } from '../../components/ui/Screen';
 import type { StackScreenProps } from '../../navigation/routes';
 import { FREE_LIMITS } from '../../premium/limits';
@@ -58,13 +57,17 @@ export function PaywallScreen({
 
   return (
     <Screen modal title={t('premium.title')}>
-      {accessStatus === 'unverified' && (
-        <Notice tone="warning" message={t('premium.status.unverified.hint')} />
+      {accessStatus === 'unverified' ? (
+        <PaywallHeading
+          title={t('premium.status.unverified.title')}
+          message={t('premium.status.unverified.hint')}
+        />
+      ) : (
+        <PaywallHeading
+          title={t(`premium.reasons.${reason}.title`)}
+          message={t(`premium.reasons.${reason}.message`, { ...FREE_LIMITS })}
+        />
       )}
-      <PaywallHeading
-        title={t(`premium.reasons.${reason}.title`)}
-        message={t(`premium.reasons.${reason}.message`, { ...FREE_LIMITS })}
-      />
       {isDrawLimit && (
         <>
           <TodaysTexts />

@@ -111,6 +111,7 @@ export function PurchaseForm(): ReactElement {
           <TextField
             ref={emailInput}
             label={t('premium.email.label')}
+            placeholder={t('premium.email.placeholder')}
             hint={t('premium.email.hint')}
             error={hasEmailError ? t('premium.email.error') : undefined}
             value={email}
