@@ -1,10 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
+import { DAYS_PER_WEEK } from '../../calendar/weeks';
 import { createThemedStyles } from '../../theme/theme';
 import { RADIUS, SPACING } from '../../theme/tokens';
 import type { IsoDate } from '../../time/isoDate';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
+
+export const COLUMN_WIDTH = `${100 / DAYS_PER_WEEK}%` as const;
 
 /** The `maxScale` at which text still fits a 44-point column. */
 export const GRID_MAX_FONT_SCALE = 1.4;
@@ -55,7 +58,7 @@ export function DayCell({
 
 const useStyles = createThemedStyles(colors => ({
   cell: {
-    flexGrow: 1,
+    width: COLUMN_WIDTH,
     alignItems: 'center',
     paddingVertical: 3,
     borderRadius: RADIUS.control,

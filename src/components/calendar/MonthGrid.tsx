@@ -8,7 +8,7 @@ import { MIN_TOUCH_SIZE, SPACING } from '../../theme/tokens';
 import { formatDate } from '../../time/format';
 import { toIsoMonth, type IsoDate, type IsoMonth } from '../../time/isoDate';
 import { Text } from '../ui/Text';
-import { DayCell, GRID_MAX_FONT_SCALE } from './DayCell';
+import { COLUMN_WIDTH, DayCell, GRID_MAX_FONT_SCALE } from './DayCell';
 
 interface MonthGridProps {
   month: IsoMonth;
@@ -73,22 +73,23 @@ export function MonthGrid({
       </View>
       {weeks.map((week, weekIndex) => (
         <View key={weekIndex} style={styles.week}>
-          {week.map((date, columnIndex) => (
-            <View key={columnIndex} style={styles.column}>
-              {toIsoMonth(date) === month && (
-                <DayCell
-                  date={date}
-                  label={getSpokenLabel(date)}
-                  isToday={date === today}
-                  isSelected={selectedDate ? date === selectedDate : undefined}
-                  disabled={isDateDisabled?.(date)}
-                  onPress={() => onSelectDate(date)}
-                >
-                  {renderDayContent(date)}
-                </DayCell>
-              )}
-            </View>
-          ))}
+          {week.map((date, columnIndex) =>
+            toIsoMonth(date) === month ? (
+              <DayCell
+                key={columnIndex}
+                date={date}
+                label={getSpokenLabel(date)}
+                isToday={date === today}
+                isSelected={selectedDate ? date === selectedDate : undefined}
+                disabled={isDateDisabled?.(date)}
+                onPress={() => onSelectDate(date)}
+              >
+                {renderDayContent(date)}
+              </DayCell>
+            ) : (
+              <View key={columnIndex} style={styles.column} />
+            ),
+          )}
         </View>
       ))}
     </View>
@@ -103,5 +104,5 @@ const styles = StyleSheet.create({
   },
   weekdays: { paddingBottom: SPACING.sm },
   week: { flexDirection: 'row' },
-  column: { flex: 1 },
+  column: { width: COLUMN_WIDTH },
 });

@@ -1,4 +1,10 @@
-import { useCallback, useRef, useState, type ReactElement } from 'react';
+import {
+  useCallback,
+  useDeferredValue,
+  useRef,
+  useState,
+  type ReactElement,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
 import { AdBanner } from '../../components/premium/AdBanner';
@@ -21,6 +27,8 @@ export function CalendarScreen(): ReactElement {
   // `undefined` while today is selected, so that the selection follows it past midnight.
   const [pinnedDate, setPinnedDate] = useState<IsoDate>();
   const selectedDate = pinnedDate ?? today;
+  // Laying out the Arabic supplication is slow, so the grid is drawn first.
+  const detailsDate = useDeferredValue(selectedDate);
 
   const handleSelectDate = useCallback(
     (date: IsoDate) => setPinnedDate(date === today ? undefined : date),
@@ -54,7 +62,7 @@ export function CalendarScreen(): ReactElement {
         selectedDate={selectedDate}
         onSelectDate={handleSelectDate}
       />
-      <DayDetails date={selectedDate} isToday={selectedDate === today} />
+      <DayDetails date={detailsDate} isToday={detailsDate === today} />
       <UpcomingEvents today={today} onSelectDate={handleJumpToDate} />
       <SourceNote />
       <AdBanner />

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { getEventsOnDate } from '../../calendar/events';
@@ -24,7 +24,7 @@ interface DayDetailsProps {
   isToday: boolean;
 }
 
-export function DayDetails({ date, isToday }: DayDetailsProps): ReactElement {
+function DayDetailsView({ date, isToday }: DayDetailsProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const locale = useAppSelector(selectFormatLocale);
@@ -70,6 +70,9 @@ export function DayDetails({ date, isToday }: DayDetailsProps): ReactElement {
     </View>
   );
 }
+
+/** Memoized, so that a deferred `date` keeps it out of the grid's render. */
+export const DayDetails = memo(DayDetailsView);
 
 const styles = StyleSheet.create({
   details: { gap: SPACING.md },
