@@ -1,3 +1,4 @@
+import { lruMemoize } from '@reduxjs/toolkit';
 import type { City } from '../services/geoService';
 import { addDays, toEpochDay, type IsoDate } from '../time/isoDate';
 import { getUtcOffsetMs } from '../time/timeZone';
@@ -57,16 +58,19 @@ function calculateAdjustedDay(date: IsoDate, config: PrayerConfig): PrayerDay {
   return { date, imsak, fajr, sunrise, dhuhr, asr, maghrib, isha, estimates };
 }
 
+/** In a run of dates, one call's next day is the following call's own day. */
+const getAdjustedDay = lruMemoize(calculateAdjustedDay);
+
 /** Calculates the times of the city's `date`. Its Isha precedes the next date's Fajr. */
 export function calculatePrayerDay(
   date: IsoDate,
   config: PrayerConfig,
 ): PrayerDay {
-  const day = calculateAdjustedDay(date, config);
+  const day = getAdjustedDay(date, config);
   if (day.isha - day.dhuhr < MIN_DHUHR_TO_NEXT_FAJR_MS) {
     return day;
   }
-  const nextFajr = calculateAdjustedDay(addDays(date, 1), config).fajr;
+  const nextFajr = getAdjustedDay(addDays(date, 1), config).fajr;
   if (day.isha < nextFajr) {
     return day;
   }
