@@ -1,4 +1,3 @@
-import { formatHijriDate } from '../calendar/format';
 import { toHijri } from '../calendar/hijri';
 import { getTranslator } from '../i18n/i18n';
 import { getCityName } from '../places/cityName';
@@ -12,6 +11,7 @@ import { formatClockTime } from '../time/format';
 import { addDays, listDates } from '../time/isoDate';
 import { getZonedInstant } from '../time/timeZone';
 import type { Instant } from '../time/units';
+import { createHijriDateFormatter } from './batchFormatters';
 import type { WidgetInputs } from './selectors';
 import { SNAPSHOT_DAY_COUNT, type CountdownTarget } from './types';
 
@@ -48,8 +48,9 @@ export function buildTimetable(
   const t = getTranslator(language);
   const { timeZone } = config.city;
   const city = getCityName(config.city, language);
-  const estimatedCity = t('widgets.estimatedCity', { city });
+  const estimatedCity = `${city} · ${t('prayer.estimated')}`;
   const beforeClockTime = t('widgets.beforeClockTime');
+  const formatHijriDate = createHijriDateFormatter(t);
 
   const dates = listDates(addDays(cityDate, -1), SNAPSHOT_DAY_COUNT + 2);
   const days = dates.map((date): TimetableDay => {
@@ -62,7 +63,7 @@ export function buildTimetable(
       start: getZonedInstant(date, 0, timeZone),
       times,
       clockTimes,
-      hijriDate: formatHijriDate(t, toHijri(date, config.hijri)),
+      hijriDate: formatHijriDate(toHijri(date, config.hijri)),
     };
   });
 

@@ -1,8 +1,8 @@
 import { getTranslator } from '../i18n/i18n';
 import { getDailyMessage } from '../library/dailyMessage';
-import { formatCitation } from '../library/formatSource';
 import { listDates } from '../time/isoDate';
 import { getZonedInstant } from '../time/timeZone';
+import { createCitationFormatter } from './batchFormatters';
 import type { WidgetInputs } from './selectors';
 import { SNAPSHOT_DAY_COUNT, type VerseEntry } from './types';
 
@@ -14,6 +14,7 @@ export function buildVerseEntries({
   language,
 }: WidgetInputs): VerseEntry[] {
   const title = getTranslator(language)('widgets.verseTitle');
+  const formatCitation = createCitationFormatter(language, bundle);
   const dates = listDates(deviceDate, SNAPSHOT_DAY_COUNT + 1);
   const midnights = dates.map(date => getZonedInstant(date, 0, deviceTimeZone));
   return dates.slice(0, SNAPSHOT_DAY_COUNT).map((date, index) => {
@@ -24,7 +25,7 @@ export function buildVerseEntries({
       title,
       arabic: verse.arabic,
       text: verse.translations[language],
-      source: formatCitation(verse.source, language, bundle),
+      source: formatCitation(verse.source),
     };
   });
 }
