@@ -10,6 +10,7 @@ export function mountWorkbench(root: HTMLElement): void {
   phone.addEventListener('load', () => {
     const handle = phone.contentWindow?.ferahDev;
     if (handle) {
+      window.ferahDev = handle;
       renderInto(panel, <DevPanel {...handle} />);
     }
   });
