@@ -23,4 +23,17 @@ export const lookingBackStates = [
       await app.getText(t('lookingBack.entries')).waitFor();
     },
   },
+  {
+    name: 'looking-back-last-time',
+    path: 'moods',
+    scenario: { rows: SAMPLE_HISTORY },
+    async prepare({ app, page, t }) {
+      await page
+        .getByRole('button', { name: /^(Anxiety|Kaygı|Sorge)$/ })
+        .click();
+      await app
+        .getButton(t('lookingBack.lastTime.showEntry'))
+        .scrollIntoViewIfNeeded();
+    },
+  },
 ];

@@ -65,6 +65,14 @@ export const selectMonthSummary = createSelector(
   },
 );
 
+export function isDayEmpty({
+  draws,
+  entries,
+  completions,
+}: DaySummary): boolean {
+  return draws.length + entries.length + completions.length === 0;
+}
+
 /** The number of days with each mood, most frequent first. */
 export function countDaysByMood(summary: MonthSummary): MoodDayCount[] {
   const moodIds = Object.values(summary).flatMap(day => day.moodIds);

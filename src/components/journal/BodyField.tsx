@@ -1,13 +1,15 @@
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { MAX_BODY_LENGTH } from '../../journal/entryText';
 import { createThemedStyles } from '../../theme/theme';
-import { RADIUS, SPACING } from '../../theme/tokens';
+import { RADIUS, SPACING, TYPOGRAPHY } from '../../theme/tokens';
+import { useFontScale } from '../ui/fontScale';
 import { Text } from '../ui/Text';
 import { Input, type TextFieldProps } from '../ui/TextField';
 import { useLengthLimit } from './useLengthLimit';
 
-const MIN_INPUT_HEIGHT = 120;
+/** The share of the window that fits between the header and a button above the keyboard. */
+const MIN_HEIGHT_RATIO = 0.24;
 
 interface BodyFieldProps extends Pick<
   TextFieldProps,
@@ -28,6 +30,10 @@ export function BodyField({
   ...inputProps
 }: BodyFieldProps): ReactElement {
   const styles = useStyles();
+  const height = useWindowDimensions().height * MIN_HEIGHT_RATIO;
+  const lineHeight =
+    TYPOGRAPHY.body.lineHeight *
+    Math.min(useFontScale(), TYPOGRAPHY.body.maxScale);
   const [isFocused, setIsFocused] = useState(false);
   const limit = useLengthLimit(value, MAX_BODY_LENGTH, onChangeText);
   const hasError = limit.error !== undefined;
@@ -50,7 +56,8 @@ export function BodyField({
           onFocus?.(event);
         }}
         onBlur={() => setIsFocused(false)}
-        style={styles.input}
+        // With a height of its own, long text scrolls inside instead of growing under the keyboard.
+        style={[styles.input, { height, lineHeight }]}
         {...inputProps}
       />
       {message !== undefined && (
@@ -79,8 +86,6 @@ const useStyles = createThemedStyles(colors => ({
   focused: { borderColor: colors.accent },
   invalid: { borderColor: colors.error },
   input: {
-    // With a height of its own, long text scrolls inside instead of growing under the keyboard.
-    height: MIN_INPUT_HEIGHT,
     flexGrow: 1,
     paddingHorizontal: SPACING.md,
     paddingTop: SPACING.md,

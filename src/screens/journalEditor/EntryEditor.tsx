@@ -1,5 +1,6 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { ScrollView } from 'react-native';
 import { JournalGate } from '../../components/journal/JournalGate';
 import { useDraft } from '../../components/journal/useDraft';
 import { Button } from '../../components/ui/Button';
@@ -37,6 +38,7 @@ export function EntryEditor({
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const showToast = useToast();
+  const scrollRef = useRef<ScrollView>(null);
   const [draft, changeDraft] = useDraft(target);
   const locale = useAppSelector(selectFormatLocale);
   const isLocked = useAppSelector(selectIsJournalLocked);
@@ -103,6 +105,7 @@ export function EntryEditor({
 
   return opensPaywall ? null : (
     <Screen
+      scrollRef={scrollRef}
       title={
         entry ? formatDate(entry.date, 'long', locale) : t('journal.newEntry')
       }
@@ -135,7 +138,11 @@ export function EntryEditor({
             onDiscarded={finishEditing}
           />
         )}
-        <EntryFields draft={draft} onChange={changeDraft} />
+        <EntryFields
+          draft={draft}
+          scrollRef={scrollRef}
+          onChange={changeDraft}
+        />
       </JournalGate>
     </Screen>
   );

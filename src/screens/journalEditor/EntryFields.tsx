@@ -1,6 +1,18 @@
-import { useRef, useState, type ReactElement } from 'react';
+import {
+  useEffect,
+  useRef,
+  useState,
+  type ReactElement,
+  type RefObject,
+} from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type TextInput } from 'react-native';
+import {
+  Keyboard,
+  StyleSheet,
+  View,
+  type ScrollView,
+  type TextInput,
+} from 'react-native';
 import { BodyField } from '../../components/journal/BodyField';
 import { useLengthLimit } from '../../components/journal/useLengthLimit';
 import { Chip, ChipGroup } from '../../components/ui/Chip';
@@ -13,61 +25,86 @@ import { EntryLinks } from './EntryLinks';
 
 interface EntryFieldsProps {
   draft: JournalDraft;
+  /** The scroll view that this component is a direct child of. */
+  scrollRef: RefObject<ScrollView | null>;
   onChange: (changes: DraftChanges) => void;
 }
 
 export function EntryFields({
   draft,
+  scrollRef,
   onChange,
 }: EntryFieldsProps): ReactElement {
   const { t } = useTranslation();
   const bodyInput = useRef<TextInput>(null);
+  const bodyOffset = useRef(0);
   // The keyboard would hide text that the user came to read.
   const [startsBlank] = useState(draft.body === '' && draft.textId === null);
   const titleLimit = useLengthLimit(draft.title, MAX_TITLE_LENGTH, title =>
     onChange({ title }),
   );
+
+  // On a small phone or with large text, the fields above the body leave it no room.
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidShow', () => {
+      if (bodyInput.current?.isFocused()) {
+        scrollRef.current?.scrollTo({ y: bodyOffset.current });
+      }
+    });
+    return () => subscription.remove();
+  }, [scrollRef]);
+
   return (
-    <View style={styles.fields}>
-      <ChipGroup label={t('journal.editor.type')}>
-        {ENTRY_TYPES.map(type => (
-          <Chip
-            key={type}
-            label={t(`journal.types.${type}`)}
-            checked={type === draft.type}
-            onPress={() => onChange({ type })}
-          />
-        ))}
-      </ChipGroup>
-      <TextField
-        hideLabel
-        label={t('journal.editor.title')}
-        placeholder={t('journal.editor.title')}
-        value={draft.title}
-        enterKeyHint="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => bodyInput.current?.focus()}
-        style={draft.title !== '' && styles.title}
-        {...titleLimit}
-      />
-      <BodyField
-        ref={bodyInput}
-        label={t('journal.editor.body')}
-        placeholder={t(`journal.editor.prompts.${draft.type}`)}
-        autoFocus={startsBlank}
-        value={draft.body}
-        onChangeText={body => onChange({ body })}
-      />
-      <EntryLinks
-        moodId={draft.moodId}
-        textId={draft.textId}
-        onChange={onChange}
-      />
-    </View>
+    <>
+      <View style={styles.heading}>
+        <ChipGroup label={t('journal.editor.type')}>
+          {ENTRY_TYPES.map(type => (
+            <Chip
+              key={type}
+              label={t(`journal.types.${type}`)}
+              checked={type === draft.type}
+              onPress={() => onChange({ type })}
+            />
+          ))}
+        </ChipGroup>
+        <TextField
+          hideLabel
+          label={t('journal.editor.title')}
+          placeholder={t('journal.editor.title')}
+          value={draft.title}
+          enterKeyHint="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => bodyInput.current?.focus()}
+          style={draft.title !== '' && styles.title}
+          {...titleLimit}
+        />
+      </View>
+      <View
+        onLayout={event => {
+          bodyOffset.current = event.nativeEvent.layout.y;
+        }}
+        style={styles.body}
+      >
+        <BodyField
+          ref={bodyInput}
+          label={t('journal.editor.body')}
+          placeholder={t(`journal.editor.prompts.${draft.type}`)}
+          autoFocus={startsBlank}
+          value={draft.body}
+          onChangeText={body => onChange({ body })}
+        />
+        <EntryLinks
+          moodId={draft.moodId}
+          textId={draft.textId}
+          onChange={onChange}
+        />
+      </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  fields: { flexGrow: 1, gap: SPACING.sm },
+  heading: { gap: SPACING.md },
+  body: { flexGrow: 1, gap: SPACING.lg },
   title: { fontWeight: '600' },
 });

@@ -6,7 +6,7 @@ import { LinkedTextRow } from '../../components/journal/LinkedTextRow';
 import { Group } from '../../components/ui/Group';
 import { Text } from '../../components/ui/Text';
 import { selectMoods } from '../../library/selectors';
-import type { DaySummary } from '../../lookingBack/monthSummary';
+import { isDayEmpty, type DaySummary } from '../../lookingBack/monthSummary';
 import { selectFormatLocale, selectLanguage } from '../../settings/selectors';
 import { useAppSelector } from '../../state/hooks';
 import { SPACING } from '../../theme/tokens';
@@ -19,10 +19,7 @@ interface DayDetailsProps {
   day: DaySummary;
 }
 
-export function DayDetails({
-  date,
-  day: { moodIds, draws, entries, completions },
-}: DayDetailsProps): ReactElement {
+export function DayDetails({ date, day }: DayDetailsProps): ReactElement {
   const { t } = useTranslation();
   const locale = useAppSelector(selectFormatLocale);
   const language = useAppSelector(selectLanguage);
@@ -32,8 +29,8 @@ export function DayDetails({
     return moods.find(mood => mood.id === moodId)?.labels[language];
   }
 
-  const isEmpty = draws.length + entries.length + completions.length === 0;
-  const subtitle = isEmpty
+  const { moodIds, draws, entries, completions } = day;
+  const subtitle = isDayEmpty(day)
     ? t('lookingBack.emptyDay')
     : moodIds.map(getMoodLabel).filter(Boolean).join(' · ');
 

@@ -5,7 +5,7 @@ import { MonthGrid } from '../../components/calendar/MonthGrid';
 import { MoodIcon } from '../../components/moods/MoodIcon';
 import type { Mood } from '../../library/bundleSchema';
 import { selectMoods } from '../../library/selectors';
-import type { MonthSummary } from '../../lookingBack/monthSummary';
+import { isDayEmpty, type MonthSummary } from '../../lookingBack/monthSummary';
 import { selectLanguage } from '../../settings/selectors';
 import { useAppSelector } from '../../state/hooks';
 import { createThemedStyles } from '../../theme/theme';
@@ -75,6 +75,10 @@ export function MoodGrid({
   return (
     <MonthGrid
       month={toIsoMonth(gridProps.selectedDate)}
+      // After a journey west, tomorrow can already hold something.
+      isDateDisabled={date =>
+        date > gridProps.today && isDayEmpty(summary[date])
+      }
       getDayLabel={getDayLabel}
       renderDayContent={renderDayContent}
       {...gridProps}
