@@ -164,7 +164,7 @@ days:
       de: |-
         In drei Versen sagt diese Sure, was bleibt, wenn die Zeit verronnen ist, und sie schließt mit der Standhaftigkeit. Doch niemand hält hier allein in seiner Ecke durch. Die Menschen erinnern einander daran, denn nicht allen geht am selben Tag die Kraft aus. Heute stehst du fest und deine Freundin ist erschöpft, nächste Woche ist es umgekehrt.
 
-        Einander Geduld zu empfehlen kann nicht heißen, „Hab Geduld“ zu sagen und das Thema zu wechseln. Du hast in dieser Woche erlebt, wie viel Arbeit es ist, drei Minuten zu warten, eine Bemerkung herunterzuschlucken oder eine alte Bitte wieder aufzunehmen. Jetzt erkennst du diese Arbeit auch bei anderen. Oft lautet der beste Rat einfach: „Ich sehe, wie lange du das schon trägst. Ich bin da.“
+        Einander Geduld zu empfehlen kann nicht heißen, „Hab Geduld“ zu sagen und das Thema zu wechseln. Du hast in dieser Woche erlebt, wie viel Arbeit es ist, drei Minuten zu warten, eine Bemerkung für dich zu behalten oder eine alte Bitte wieder aufzunehmen. Jetzt erkennst du diese Arbeit auch bei anderen. Oft lautet der beste Rat einfach: „Ich sehe, wie lange du das schon trägst. Ich bin da.“
     task:
       tr: Uzun süredir bir yük taşıyan birine yaz. Öğüt vermeden, emeğini gördüğünü söyle. Sonra kendi sabrın azaldığında arayacağın kişinin adını not et.
       en: Write to someone who has been carrying a burden for a long time. Offer no advice; tell them you see their effort. Then note whom you will call when your own patience runs low.

@@ -72,7 +72,7 @@ days:
       de: |-
         Vor fünf Minuten warst du mit deiner Wohnung noch zufrieden. Dann hast du die Küche, den Urlaub oder die Beförderung eines anderen gesehen, und dieselben Zimmer kommen dir eng vor. Weggenommen wurde dir inzwischen nichts, nur der Maßstab hat sich verschoben. Ein Teil unserer Unruhe stammt aus diesem Rennen ohne Ziellinie, in dem wir immer ein Stück zurückliegen.
 
-        Der Prophet misst Reichtum am Zustand der Seele. Geldsorgen redet er damit nicht klein. Bedürfnisse sind echt, und für sie zu arbeiten ist gut. Aber ein Bedürfnis ist irgendwann gestillt, das Vergleichen nie. Wenn du beides auseinanderhalten kannst, stellst du vielleicht fest, dass du manches, dem du nachläufst, nie wirklich haben wolltest.
+        Der Prophet misst Reichtum am Zustand der Seele. Geldsorgen redet er damit nicht klein. Bedürfnisse sind echt, und für sie zu arbeiten ist gut. Aber ein Bedürfnis ist irgendwann gestillt, das Vergleichen nie. Wenn du beides unterscheiden kannst, stellst du vielleicht fest, dass du manches, dem du nachläufst, nie wirklich haben wolltest.
     task:
       tr: Şu sıralar istediğin üç şeyi yaz. Her biri için “Başkasında görmeseydim yine ister miydim?” diye sor. Sana kendini eksik hissettiren bir hesabı ya da bildirimi sessize al.
       en: List three things you want at the moment. Ask of each, “Would I want this if I had not seen someone else with it?” Then mute one account or alert that leaves you feeling behind.

@@ -59,7 +59,7 @@ days:
     titles:
       tr: Küçük bir telafi
       en: A small repair
-      de: Eine kleine Wiedergutmachung
+      de: Etwas in Ordnung bringen
     reflection:
       tr: |-
         Bu hadis üç öğüt veriyor ve ortadaki, ilkini her zaman tutamayacağımızı baştan hesaba katıyor. Yanlış yapacaksın; o zaman ardından bir iyilik gönder. Peygamberimiz pişmanlığa yapacak bir iş veriyor. İçimizde dönüp duran suçluluk kimsenin yarasına merhem olmaz; geri verilen bir emanet, düzeltilen bir söz ise olur.
@@ -70,7 +70,7 @@ days:
 
         The best repair fits the shape of the damage. If you snapped at someone, be warm to them. If you spoke badly of them, speak well of them in the same company. They may not soften right away, and that is their right. And if contact would put you at risk or reopen their wound, do not make it. Do the good for someone else; the hadith names no address.
       de: |-
-        Dieser Hadith gibt drei Ratschläge, und der zweite rechnet schon damit, dass wir den ersten nicht immer einhalten. Du wirst Fehler machen. Schick ihnen dann etwas Gutes hinterher. Der Prophet gibt der Reue etwas zu tun. Ein Schuldgefühl, das nur in uns kreist, nützt niemandem, ein zurückgegebenes Buch oder ein richtiggestellter Satz dagegen schon.
+        Dieser Hadith gibt drei Ratschläge, und der zweite rechnet schon damit, dass wir den ersten nicht immer einhalten. Du wirst Fehler machen. Schick ihnen dann etwas Gutes hinterher. Der Prophet gibt der Reue etwas zu tun. Ein Schuldgefühl, das nur in uns kreist, nützt niemandem, ein zurückgegebenes Buch oder ein berichtigter Satz dagegen schon.
 
         Am besten passt die Wiedergutmachung zum Schaden. Hast du jemanden angefahren, dann sei herzlich zu ihm. Hast du schlecht über ihn geredet, dann lobe ihn in derselben Runde. Vielleicht lenkt er nicht gleich ein, das ist sein Recht. Und wenn ein Kontakt dich gefährden oder seine Wunde aufreißen würde, lass ihn bleiben. Tu das Gute einem anderen. Der Hadith schreibt keine Adresse vor.
     task:

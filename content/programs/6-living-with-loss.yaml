@@ -5,9 +5,9 @@ titles:
   en: Living with loss
   de: Mit Verlust leben
 summaries:
-  tr: Sevdiği birini kaybedenler için. Acelesi yok; dilediğin kadar ara ver.
-  en: For when someone you love has died. Pause between days as long as you need.
-  de: Wenn ein geliebter Mensch gestorben ist. Mit so vielen Pausen, wie du brauchst.
+  tr: Sevdiği birini kaybedenlere, acele ettirmeden eşlik eden yedi gün.
+  en: For when someone you love has died, with as many pauses as you need.
+  de: Nach dem Tod eines geliebten Menschen, mit so vielen Pausen, wie du brauchst.
 days:
   - source: bukhari:1303
     titles:
@@ -41,15 +41,15 @@ days:
       tr: |-
         Yas yalnızca üzüntü değildir; insanı yorar da. Bir odaya girer, neden geldiğini unutursun. Çay demlemek bile uzun bir iş olur. Dua etmek için elini açtığında, yıllardır bildiğin kelimeler gelmeyebilir. Bir de bunun için kendine yüklenme. Dışarıdan görünmeyen, çok ağır bir şey taşıyorsun.
 
-        Peygamberimiz bu sözü bir yolculukta, Allah’ı var güçleriyle, yüksek sesle anan arkadaşlarına söyledi. Duyulmak için kendilerini zorlamalarına gerek yoktu. Senin de yok. Yakın olana yarım bir cümle de ulaşır, bir iç çekiş de. O yakınlığı bugünlerde hissedemiyor olabilirsin; hadis onu senin hissetmene bağlamıyor. Gücün neye yetiyorsa bugün o kadarı yeterli.
+        Peygamberimiz bu sözü bir yolculukta, Allah’ı seslerini yükselterek anan arkadaşlarına söyledi. Duyulmak için kendilerini zorlamalarına gerek yoktu. Senin de yok. Yakın olana yarım bir cümle de ulaşır, bir iç çekiş de. O yakınlığı bugünlerde hissedemiyor olabilirsin; hadis onu senin hissetmene bağlamıyor. Gücün neye yetiyorsa bugün o kadarı yeterli.
       en: |-
         Grief is tiring as well as sad. You walk into a room and forget why. Making tea becomes a long job. When you raise your hands to pray, words you have known for years may not come. Please do not hold that against yourself. You are carrying something very heavy that cannot be seen from the outside.
 
-        The Prophet said this on a journey, to companions who were calling out to Allah at the top of their voices. They did not need to strain in order to be heard, and neither do you. Half a sentence reaches One who is near, and so does a sigh. You may not feel that nearness these days. The hadith does not make it depend on your feeling it. Whatever you have strength for today is enough.
+        The Prophet said this on a journey, to companions who were raising their voices to call out to Allah. They did not need to strain in order to be heard, and neither do you. Half a sentence reaches One who is near, and so does a sigh. You may not feel that nearness these days. The hadith does not make it depend on your feeling it. Whatever you have strength for today is enough.
       de: |-
         Trauer macht auch müde. Du gehst in ein Zimmer und weißt nicht mehr, warum. Tee zu kochen wird zu einer langen Arbeit. Wenn du die Hände zum Bittgebet hebst, bleiben vielleicht Worte aus, die du seit Jahren kennst. Nimm dir das bitte nicht übel. Du trägst etwas sehr Schweres, das man von außen nicht sieht.
 
-        Der Prophet sagte diese Sätze auf einer Reise zu Gefährten, die Allah aus voller Kehle anriefen. Sie brauchten sich nicht anzustrengen, um gehört zu werden, und du brauchst es auch nicht. Wer nah ist, den erreicht ein halber Satz oder ein Seufzen. Es kann sein, dass du diese Nähe zurzeit nicht spürst. Der Hadith macht sie nicht davon abhängig. Wofür deine Kraft heute reicht, das ist genug.
+        Der Prophet sagte diese Sätze auf einer Reise zu Gefährten, die Allah mit lauter Stimme anriefen. Sie brauchten sich nicht anzustrengen, um gehört zu werden, und du brauchst es auch nicht. Wer nah ist, den erreicht ein halber Satz oder ein Seufzen. Es kann sein, dass du diese Nähe zurzeit nicht spürst. Der Hadith macht sie nicht davon abhängig. Wofür deine Kraft heute reicht, das ist genug.
     task:
       tr: 'Bedenin için tek bir küçük şey yap: bir bardak su iç, birkaç lokma ye ya da beş dakika uzan. Dua etmek istersen “Allah’ım” demen yeter.'
       en: 'Do one small thing for your body: drink a glass of water, eat a few bites or lie down for five minutes. If you want to pray, “O Allah” is enough.'

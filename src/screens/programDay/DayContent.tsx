@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { JournalGate } from '../../components/journal/JournalGate';
 import { QuoteCard } from '../../components/library/QuoteCard';
 import { Card } from '../../components/ui/Card';
+import { useIsLargeText } from '../../components/ui/fontScale';
 import { Text } from '../../components/ui/Text';
 import { selectTextById } from '../../library/selectors';
 import type { ProgramDay, UserProgram } from '../../programs/selectors';
@@ -21,6 +22,8 @@ export function DayContent({ program, day }: DayContentProps): ReactElement {
   const { t } = useTranslation();
   const language = useAppSelector(selectLanguage);
   const text = useAppSelector(state => selectTextById(state, day.textId));
+  // At 200%, long German and Turkish words overflow a line of `reading`.
+  const paragraphVariant = useIsLargeText() ? 'body' : 'reading';
   const isCompleted = day.status === 'completed';
   return (
     <>
@@ -36,7 +39,12 @@ export function DayContent({ program, day }: DayContentProps): ReactElement {
       </View>
       {text && <QuoteCard quote={text} />}
       {day.reflection[language].split('\n\n').map(paragraph => (
-        <Text key={paragraph} selectable variant="reading" style={styles.inset}>
+        <Text
+          key={paragraph}
+          selectable
+          variant={paragraphVariant}
+          style={styles.inset}
+        >
           {paragraph}
         </Text>
       ))}
