@@ -93,10 +93,10 @@ for (const [language, citation, credit] of [
     const verse = BUILT_IN_BUNDLE.texts.find(text => text.source === '13:28');
     await app.open('moods', { ...AT_LIMIT, language });
     await page.getByRole('button', { name: citation }).click();
+    await expect(getCitation(page)).toHaveText(citation);
     for (const expected of [
       verse.arabic,
       verse.translations[language],
-      citation,
       credit,
     ]) {
       await expect(app.getText(expected)).toBeVisible();

@@ -86,7 +86,7 @@ export const libraryStates = [
         .getByRole('button', { name: t('settings.about.title') })
         .click();
       await page
-        .getByRole('button', { name: t('library.sources.title') })
+        .getByRole('button', { name: t('settings.about.sources') })
         .click();
     },
   },

@@ -17,6 +17,7 @@ interface Query {
 
 const ARABIC_LETTER = /[\u0621-\u064A]/;
 const ARABIC_DIGITS = /[\u0660-\u0669]/g;
+const VERSE_END_MARKS = /\u06DD[\u0660-\u0669]*/g;
 const ARABIC_ZERO_CODE = 0x0660;
 
 /** The optional letter is that of a Muslim narration, as in `597a`. */
@@ -40,7 +41,7 @@ function normalizeArabic(text: string): string {
     /و\u0670|ى\u0670(?=[\u0621-\u064A])/g,
     '',
   );
-  return normalizeForSearch(withoutAlifCarriers)
+  return normalizeForSearch(withoutAlifCarriers.replace(VERSE_END_MARKS, ''))
     .replace(/اليل/g, 'الليل')
     .replace(/[اء]/g, '')
     .replace(/ة/g, 'ه');
@@ -64,6 +65,17 @@ const getSearchableWording = weakMapMemoize(
       ? normalizeArabic(text.arabic)
       : normalizeForSearch(text.translations[language]),
 );
+
+/** Optional: does the work of the first search ahead of time. */
+export function warmSearchCache(
+  language: Language,
+  bundle: ContentBundle,
+): void {
+  for (const text of bundle.texts) {
+    getSearchableWording(text, language);
+    getSearchableWording(text, 'ar');
+  }
+}
 
 const listSurahNameWords = weakMapMemoize(
   (names: Record<Language, string>): string[] =>

@@ -1,8 +1,10 @@
 import { createSelector } from '@reduxjs/toolkit';
+import { selectLanguage } from '../settings/selectors';
 import type { RootState } from '../state/types';
 import { selectRow } from '../storage/selectors';
 import { BUILT_IN_BUNDLE } from './builtInBundle';
 import type { ContentBundle, LibraryText, Mood } from './bundleSchema';
+import { formatCitation } from './formatSource';
 import { retainedTexts } from './tables';
 
 export function selectBundle(state: RootState): ContentBundle {
@@ -35,4 +37,8 @@ export function selectMoodById(
   moodId: string | null | undefined,
 ): Mood | undefined {
   return selectBundle(state).moods.find(mood => mood.id === moodId);
+}
+
+export function selectCitation(state: RootState, source: string): string {
+  return formatCitation(source, selectLanguage(state), selectBundle(state));
 }

@@ -22,7 +22,7 @@ const TRANSLATION_KEYS: Record<Language, string> = {
 };
 
 const LEADING_SECTION_MARK = /^۞ /;
-const VERSE_SEPARATOR = ' ۝ ';
+const VERSE_END_MARK = '\u06DD';
 
 const arabicVerses: { surah: number; ayah: number; text: string }[] =
   JSON.parse(readFileSync(ARABIC_DATA_PATH, 'utf8'));
@@ -58,6 +58,21 @@ function assertVerseUsable(
   }
 }
 
+/** In a range, each verse ends with its number, as in a printed Quran. */
+function joinArabicVerses(verseKeys: string[]): string {
+  if (verseKeys.length === 1) {
+    return arabicByVerseKey[verseKeys[0]];
+  }
+  return verseKeys
+    .map(key => {
+      const verseNumber = Number(key.split(':')[1]).toLocaleString(
+        'ar-u-nu-arab',
+      );
+      return `${arabicByVerseKey[key]} ${VERSE_END_MARK}${verseNumber}`;
+    })
+    .join(' ');
+}
+
 /** Returns the Arabic and the translations of `source`, whole or cut to `excerpt`. */
 export function getQuranPassage(
   source: string,
@@ -85,7 +100,7 @@ export function getQuranPassage(
   return {
     ar: excerpt
       ? cutArabic(arabic.join(' '), excerpt)
-      : arabic.join(VERSE_SEPARATOR),
+      : joinArabicVerses(verseKeys),
     tr: getTranslation('tr'),
     en: getTranslation('en'),
     de: getTranslation('de'),

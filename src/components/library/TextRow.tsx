@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { selectIsTextLocked } from '../../library/access';
 import type { LibraryText } from '../../library/bundleSchema';
-import { formatCitation } from '../../library/formatSource';
-import { selectBundle } from '../../library/selectors';
+import { selectCitation } from '../../library/selectors';
 import { selectLanguage } from '../../settings/selectors';
 import { useAppSelector } from '../../state/hooks';
 import { SPACING } from '../../theme/tokens';
@@ -30,7 +29,7 @@ export function TextRow({
 }: TextRowProps): ReactElement {
   const { t } = useTranslation();
   const language = useAppSelector(selectLanguage);
-  const bundle = useAppSelector(selectBundle);
+  const citation = useAppSelector(state => selectCitation(state, text.source));
   const isLocked = useAppSelector(state => selectIsTextLocked(state, text));
   return (
     <View>
@@ -47,7 +46,7 @@ export function TextRow({
             color="accent"
             style={styles.wrapping}
           >
-            {formatCitation(text.source, language, bundle)}
+            {citation}
           </Text>
           {caption !== undefined && (
             <Text

@@ -31,10 +31,6 @@ export function TalkToSomeoneRow(): ReactElement {
         visible={isSheetVisible}
         onClose={() => setIsSheetVisible(false)}
       >
-        <Card>
-          <Text>{t('moods.support.introduction')}</Text>
-          <Text>{t(`moods.support.advice.${helpline?.kind ?? 'none'}`)}</Text>
-        </Card>
         {helpline && (
           <Card>
             <Text weight="600" maxScale={1.6}>
@@ -54,6 +50,10 @@ export function TalkToSomeoneRow(): ReactElement {
             </Text>
           </Card>
         )}
+        <Card>
+          <Text>{t('moods.support.introduction')}</Text>
+          <Text>{t(`moods.support.advice.${helpline?.kind ?? 'none'}`)}</Text>
+        </Card>
       </Sheet>
     </>
   );

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useRef, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import type { DrawRequest } from '../../moods/drawRules';
 import { drawText } from '../../moods/drawText';
 import { useAppDispatch } from '../../state/hooks';
@@ -23,26 +23,30 @@ export function useDrawText(): DrawControl {
   // A second tap can arrive before the state above has rendered.
   const isThrottledRef = useRef(false);
 
-  function setThrottled(value: boolean): void {
-    isThrottledRef.current = value;
-    setIsThrottled(value);
-  }
+  const requestDraw = useCallback<DrawControl['requestDraw']>(
+    async (request, onDrawn) => {
+      function setThrottled(value: boolean): void {
+        isThrottledRef.current = value;
+        setIsThrottled(value);
+      }
 
-  return {
-    isThrottled,
-    async requestDraw(request, onDrawn) {
       if (isThrottledRef.current) {
         return;
       }
       setThrottled(true);
-      const result = await dispatch(drawText(request)).finally(() =>
-        setTimeout(() => setThrottled(false), DOUBLE_TAP_INTERVAL_MS),
-      );
-      if (result.status === 'drawn') {
-        onDrawn(result.textId);
-      } else {
-        navigation.navigate('Paywall', { reason: result.reason });
+      try {
+        const result = await dispatch(drawText(request));
+        if (result.status === 'drawn') {
+          onDrawn(result.textId);
+        } else {
+          navigation.navigate('Paywall', { reason: result.reason });
+        }
+      } finally {
+        setTimeout(() => setThrottled(false), DOUBLE_TAP_INTERVAL_MS);
       }
     },
-  };
+    [dispatch, navigation],
+  );
+
+  return { isThrottled, requestDraw };
 }

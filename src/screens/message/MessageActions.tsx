@@ -8,6 +8,7 @@ import { Icon } from '../../components/ui/Icon';
 import type { IconName } from '../../components/ui/iconPaths';
 import { Text } from '../../components/ui/Text';
 import { Touchable } from '../../components/ui/Touchable';
+import { useColors } from '../../theme/theme';
 import { SPACING } from '../../theme/tokens';
 
 interface ActionButtonProps {
@@ -52,10 +53,11 @@ export function MessageActions({
   moodId?: string;
 }): ReactElement {
   const { t } = useTranslation();
+  const colors = useColors();
   const navigation = useNavigation();
   const { isFavorite, actionLabel, toggleFavorite } = useFavorite(textId);
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, { borderColor: colors.hairline }]}>
       <ActionButton
         icon="heart"
         label={t('library.actions.favorite')}
@@ -78,7 +80,13 @@ export function MessageActions({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row' },
+  // The negative margin puts the border at the edge of the scrolling content.
+  row: {
+    flexDirection: 'row',
+    marginTop: -SPACING.sm,
+    paddingTop: SPACING.sm,
+    borderTopWidth: 1,
+  },
   button: {
     flexGrow: 1,
     flexBasis: 0,

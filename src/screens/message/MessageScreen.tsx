@@ -4,11 +4,10 @@ import { AccessibilityInfo, type ScrollView } from 'react-native';
 import { QuoteCard } from '../../components/library/QuoteCard';
 import { useLibraryText } from '../../components/library/useLibraryText';
 import { LastTimeCard } from '../../components/lookingBack/LastTimeCard';
-import { Divider } from '../../components/ui/Divider';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { Screen } from '../../components/ui/Screen';
 import { selectIsTextLocked } from '../../library/access';
-import { selectMoodById } from '../../library/selectors';
+import { selectCitation, selectMoodById } from '../../library/selectors';
 import type { StackScreenProps } from '../../navigation/routes';
 import { useAppSelector } from '../../state/hooks';
 import { AnotherButton } from './AnotherButton';
@@ -29,6 +28,9 @@ export function MessageScreen({
   );
   const isLocked = useAppSelector(
     state => text !== undefined && selectIsTextLocked(state, text),
+  );
+  const citation = useAppSelector(state =>
+    text ? selectCitation(state, text.source) : '',
   );
 
   function showText(textId: string): void {
@@ -52,21 +54,19 @@ export function MessageScreen({
       </Screen>
     );
   }
-  const title = t(`library.kinds.${text.kind}`);
   if (isLocked) {
     return (
-      <Screen title={title}>
-        <LockedText text={text} />
+      <Screen title={t(`library.kinds.${text.kind}`)}>
+        <LockedText citation={citation} />
       </Screen>
     );
   }
   return (
     <Screen
-      title={title}
+      title={citation}
       scrollRef={scrollRef}
       footer={
         <>
-          <Divider />
           <MessageActions textId={text.id} moodId={mood?.id} />
           {mood && (
             <AnotherButton

@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { memo, useCallback, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { MoodIcon } from '../../components/moods/MoodIcon';
 import { useDrawText } from '../../components/moods/useDrawText';
 import { useFontScale, useIsLargeText } from '../../components/ui/fontScale';
 import { Text } from '../../components/ui/Text';
 import { Touchable } from '../../components/ui/Touchable';
+import type { Mood } from '../../library/bundleSchema';
 import { selectMoods } from '../../library/selectors';
 import { selectLanguage } from '../../settings/selectors';
 import { useAppSelector } from '../../state/hooks';
@@ -13,42 +14,50 @@ import { createThemedStyles } from '../../theme/theme';
 import { RADIUS, SHADOWS, SPACING } from '../../theme/tokens';
 
 /** Fits the longest label, "Erschöpfung", at the default text size. */
-const MIN_TILE_WIDTH = 90;
+const MIN_TILE_WIDTH = 102;
+
+const MoodTile = memo(function MoodTileContent({
+  mood,
+  onPress,
+}: {
+  mood: Mood;
+  onPress: (moodId: string) => void;
+}): ReactElement {
+  const styles = useStyles();
+  const language = useAppSelector(selectLanguage);
+  const isLargeText = useIsLargeText();
+  const minWidth = MIN_TILE_WIDTH * useFontScale();
+  return (
+    <Touchable
+      onPress={() => onPress(mood.id)}
+      style={[styles.tile, isLargeText ? styles.fullWidthTile : { minWidth }]}
+    >
+      <View style={styles.badge}>
+        <MoodIcon mood={mood} size={36} color="accent" />
+      </View>
+      <Text variant="callout" weight="500" align="center">
+        {mood.labels[language]}
+      </Text>
+    </Touchable>
+  );
+});
 
 export function MoodGrid(): ReactElement {
   const styles = useStyles();
   const navigation = useNavigation();
-  const language = useAppSelector(selectLanguage);
   const moods = useAppSelector(selectMoods);
   const { isThrottled, requestDraw } = useDrawText();
-  const isLargeText = useIsLargeText();
-  const minWidth = MIN_TILE_WIDTH * useFontScale();
-
-  function handleMoodPress(moodId: string): void {
-    requestDraw({ moodId }, textId =>
-      navigation.navigate('Message', { textId, moodId }),
-    );
-  }
-
+  const handleMoodPress = useCallback(
+    (moodId: string) =>
+      requestDraw({ moodId }, textId =>
+        navigation.navigate('Message', { textId, moodId }),
+      ),
+    [navigation, requestDraw],
+  );
   return (
     <View style={[styles.grid, isThrottled && styles.throttled]}>
       {moods.map(mood => (
-        <Touchable
-          key={mood.id}
-          onPress={() => handleMoodPress(mood.id)}
-          style={[
-            styles.tile,
-            { minWidth },
-            isLargeText && styles.fullWidthTile,
-          ]}
-        >
-          <View style={styles.badge}>
-            <MoodIcon mood={mood} size={36} color="accent" />
-          </View>
-          <Text variant="callout" weight="500" align="center">
-            {mood.labels[language]}
-          </Text>
-        </Touchable>
+        <MoodTile key={mood.id} mood={mood} onPress={handleMoodPress} />
       ))}
     </View>
   );
