@@ -5,7 +5,7 @@ export async function selectSearchResult(page, query, resultLabel = query) {
   await page.getByRole('button', { name: resultLabel }).first().click();
 }
 
-/** Opens the City Picker from the Times screen. */
+/** Opens the City Picker from Today or Times. */
 export async function openCityPicker(page, currentCityName = /stanbul/) {
   await page.getByRole('button', { name: currentCityName }).first().click();
   await page.getByRole('searchbox').waitFor();

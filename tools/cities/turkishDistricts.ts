@@ -45,7 +45,6 @@ function listProvincePlaces(
       name: provinceName,
       alternateNames: [
         `${provinceName} ${CENTRAL_DISTRICT_NAME}`,
-        `${CENTRAL_DISTRICT_NAME} ${provinceName}`,
         ...capital.alternateNames,
       ],
     },

@@ -8,7 +8,8 @@ import Svg, {
   Path,
   Stop,
 } from 'react-native-svg';
-import { SKY_PALETTES } from '../../theme/skyPalettes';
+import { DARK_COLORS, LIGHT_COLORS } from '../../theme/colors';
+import { SKY_PALETTES, type SkyPalette } from '../../theme/skyPalettes';
 import { useAppColorScheme, useColors } from '../../theme/theme';
 
 const ARCH_PATH = 'M70 220V120C70 72 118 52 160 24C202 52 250 72 250 120V220Z';
@@ -32,9 +33,17 @@ const STARS = [
   { cx: 232, cy: 134, r: 1.2 },
 ];
 
+/** The app icon's background, so that a BrandMark on it shows no tile. */
+const BRAND_SKY: SkyPalette = {
+  top: LIGHT_COLORS.accent,
+  bottom: LIGHT_COLORS.accent,
+  hills: DARK_COLORS.accent,
+  text: LIGHT_COLORS.page,
+};
+
 interface ArchIllustrationProps {
-  /** `dawn` has stars; `town` has a mosque in the morning sun. */
-  scene: 'dawn' | 'town';
+  /** `night` has stars; `town` has a mosque in the morning sun. */
+  scene: 'night' | 'town';
   /** Centered on the sky. */
   children?: ReactNode;
 }
@@ -45,8 +54,8 @@ export function ArchIllustration({
   children,
 }: ArchIllustrationProps): ReactElement {
   const colors = useColors();
-  const sky =
-    SKY_PALETTES[useAppColorScheme()][scene === 'dawn' ? 'fajr' : 'sunrise'];
+  const scheme = useAppColorScheme();
+  const sky = scene === 'night' ? BRAND_SKY : SKY_PALETTES[scheme].sunrise;
   return (
     <View aria-hidden style={styles.container}>
       <View style={StyleSheet.absoluteFill}>
@@ -58,13 +67,13 @@ export function ArchIllustration({
             </LinearGradient>
           </Defs>
           <Path d={ARCH_PATH} fill="url(#archSky)" />
-          <Path d={FAR_HILLS_PATH} fill={sky.hills} opacity={0.6} />
-          {scene === 'dawn' ? (
+          <Path d={FAR_HILLS_PATH} fill={sky.hills} opacity={0.5} />
+          {scene === 'night' ? (
             STARS.map(star => (
               <Circle key={star.cx} {...star} fill={sky.text} opacity={0.8} />
             ))
           ) : (
-            <Path d={MOSQUE_PATH} fill={colors.accent} />
+            <Path d={MOSQUE_PATH} fill={DARK_COLORS.accentWash} />
           )}
           <Path d={NEAR_HILLS_PATH} fill={sky.hills} />
           <G fill="none" stroke={colors.accent} strokeLinejoin="round">
@@ -83,7 +92,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    minHeight: 160,
-    maxHeight: 300,
+    minHeight: 196,
+    maxHeight: 320,
   },
 });

@@ -25,8 +25,8 @@ export function LanguageStep({
     <StepLayout
       step="language"
       illustration={
-        <ArchIllustration scene="dawn">
-          <BrandMark size={76} />
+        <ArchIllustration scene="night">
+          <BrandMark size={96} />
         </ArchIllustration>
       }
       footer={<Button label={t('onboarding.continue')} onPress={onContinue} />}
