@@ -69,8 +69,10 @@ export function matchQuery(index: CityIndex, query: string): MatchGroup[] {
     {
       nameKey: head,
       hasAreaFilter: true,
-      entries: findExactEntries(index, head).filter(({ record }) =>
-        isAreaPrefix(record.region, tail),
+      // "Çanakkale Çan" names a district, not the city and the start of its province.
+      entries: findExactEntries(index, head).filter(
+        ({ record }) =>
+          !head.startsWith(tail) && isAreaPrefix(record.region, tail),
       ),
     },
     {
