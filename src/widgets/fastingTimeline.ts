@@ -1,5 +1,6 @@
-import type { TFunction } from 'i18next';
+import type { Language } from '../i18n/language';
 import { formatDate, type FormatLocale } from '../time/format';
+import { getWidgetLabels } from './labels';
 import type { Timetable, TimetableDay } from './timetable';
 import {
   NO_ROW_INDEX,
@@ -42,11 +43,11 @@ function buildDays(
 
 /** Counts down to imsak, then to iftar. From iftar on, all times are the next day's. */
 export function buildFastingTimeline(
-  t: TFunction,
   timetable: Timetable,
+  language: Language,
   locale: FormatLocale,
 ): Omit<CountdownTimeline, 'link'> {
-  const labels = { imsak: t('prayer.imsak'), maghrib: t('prayer.iftar') };
+  const labels = getWidgetLabels(language).fastingTimes;
   const entries: CountdownEntry[] = [];
   let start = timetable.start;
 

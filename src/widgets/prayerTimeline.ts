@@ -1,6 +1,6 @@
-import type { TFunction } from 'i18next';
-import { getPrayerLabel } from '../prayer/labels';
+import type { Language } from '../i18n/language';
 import { PRAYER_NAMES, type Method } from '../prayer/types';
+import { listPrayerLabels } from './labels';
 import type { Timetable } from './timetable';
 import {
   NO_ROW_INDEX,
@@ -10,12 +10,12 @@ import {
 
 /** A new entry starts at each of the six times and at the city's midnight. */
 export function buildPrayerTimeline(
-  t: TFunction,
   timetable: Timetable,
+  language: Language,
   method: Method,
 ): Omit<CountdownTimeline, 'link'> {
   const { days } = timetable;
-  const labels = PRAYER_NAMES.map(name => getPrayerLabel(t, name, method));
+  const labels = listPrayerLabels(language, method);
   const hasEstimates = days.map(
     day => Object.keys(day.times.estimates).length > 0,
   );

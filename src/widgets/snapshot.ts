@@ -1,6 +1,6 @@
-import { getTranslator } from '../i18n/i18n';
 import { LINK_PREFIX, type LinkPath } from '../services/links';
 import { buildFastingTimeline } from './fastingTimeline';
+import { getWidgetLabels } from './labels';
 import { buildPrayerTimeline } from './prayerTimeline';
 import type { WidgetInputs } from './selectors';
 import { buildTimetable } from './timetable';
@@ -16,13 +16,13 @@ function formatLink(path: LinkPath): string {
 /** Depends on dates but not on the time of day, so it changes at most at midnight. */
 export function buildWidgetContent(inputs: WidgetInputs): WidgetContent {
   const { config, language, locale } = inputs;
-  const t = getTranslator(language);
+  const labels = getWidgetLabels(language);
   const empty: WidgetContent = {
     formatVersion: 1,
-    fallbackMessage: t('widgets.notSetUp'),
+    fallbackMessage: labels.notSetUp,
     verse: {
       link: formatLink('today'),
-      readPrompt: t('widgets.readPrompt'),
+      readPrompt: labels.readPrompt,
       entries: [],
     },
     prayer: { link: formatLink('times'), ...EMPTY_TIMELINE },
@@ -34,15 +34,15 @@ export function buildWidgetContent(inputs: WidgetInputs): WidgetContent {
   const timetable = buildTimetable(config, inputs);
   return {
     ...empty,
-    fallbackMessage: t('widgets.outOfDate'),
+    fallbackMessage: labels.outOfDate,
     verse: { ...empty.verse, entries: buildVerseEntries(inputs) },
     prayer: {
       ...empty.prayer,
-      ...buildPrayerTimeline(t, timetable, config.method),
+      ...buildPrayerTimeline(timetable, language, config.method),
     },
     fasting: {
       ...empty.fasting,
-      ...buildFastingTimeline(t, timetable, locale),
+      ...buildFastingTimeline(timetable, language, locale),
     },
   };
 }

@@ -12,6 +12,7 @@ import { addDays, listDates } from '../time/isoDate';
 import { getZonedInstant } from '../time/timeZone';
 import type { Instant } from '../time/units';
 import { createHijriDateFormatter } from './batchFormatters';
+import { getWidgetLabels } from './labels';
 import type { WidgetInputs } from './selectors';
 import { SNAPSHOT_DAY_COUNT, type CountdownTarget } from './types';
 
@@ -45,12 +46,11 @@ export function buildTimetable(
   config: PrayerConfig,
   { cityDate, language, locale }: WidgetInputs,
 ): Timetable {
-  const t = getTranslator(language);
+  const { beforeClockTime, estimated } = getWidgetLabels(language);
   const { timeZone } = config.city;
   const city = getCityName(config.city, language);
-  const estimatedCity = `${city} · ${t('prayer.estimated')}`;
-  const beforeClockTime = t('widgets.beforeClockTime');
-  const formatHijriDate = createHijriDateFormatter(t);
+  const estimatedCity = `${city} · ${estimated}`;
+  const formatHijriDate = createHijriDateFormatter(getTranslator(language));
 
   const dates = listDates(addDays(cityDate, -1), SNAPSHOT_DAY_COUNT + 2);
   const days = dates.map((date): TimetableDay => {

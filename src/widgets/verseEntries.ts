@@ -1,8 +1,8 @@
-import { getTranslator } from '../i18n/i18n';
 import { getDailyMessage } from '../library/dailyMessage';
 import { listDates } from '../time/isoDate';
 import { getZonedInstant } from '../time/timeZone';
 import { createCitationFormatter } from './batchFormatters';
+import { getWidgetLabels } from './labels';
 import type { WidgetInputs } from './selectors';
 import { SNAPSHOT_DAY_COUNT, type VerseEntry } from './types';
 
@@ -13,7 +13,7 @@ export function buildVerseEntries({
   deviceTimeZone,
   language,
 }: WidgetInputs): VerseEntry[] {
-  const title = getTranslator(language)('widgets.verseTitle');
+  const title = getWidgetLabels(language).verseTitle;
   const formatCitation = createCitationFormatter(language, bundle);
   const dates = listDates(deviceDate, SNAPSHOT_DAY_COUNT + 1);
   const midnights = dates.map(date => getZonedInstant(date, 0, deviceTimeZone));

@@ -6,16 +6,14 @@ import com.google.gson.JsonParser
 import java.io.File
 import java.time.Duration
 import java.time.OffsetDateTime
-import kotlin.test.assertEquals
-import kotlin.test.assertNotNull
-import kotlin.test.assertNull
-import kotlin.test.assertTrue
 
 private val fixtureJson = File("test/fixtures/widget-snapshot.json").readText()
 private val snapshot = checkNotNull(parseSnapshot(fixtureJson))
 
 private fun parseIstanbulTime(localTime: String): Long =
     OffsetDateTime.parse("$localTime+03:00").toInstant().toEpochMilli()
+
+private fun assertEquals(expected: Any?, actual: Any?) = check(expected == actual) { "Expected $expected, got $actual" }
 
 private fun runTest(title: String, body: () -> Unit) {
     body()
@@ -34,34 +32,31 @@ private fun assertNeverNegative(hasExactAlarms: Boolean, delayMs: Long) {
         val tickingEntries = listOf(snapshot.prayer, snapshot.fasting)
             .mapNotNull { findCurrentEntry(it.entries, now) }
             .filter { now < getChronometerDeadline(it, hasExactAlarms) }
-        assertTrue(tickingEntries.all { nextRedraw <= it.next.at }, "A Chronometer started at $now passes zero")
+        check(tickingEntries.all { nextRedraw <= it.next.at }) { "A Chronometer started at $now passes zero" }
     }
-    assertTrue(redraws.last() >= snapshot.prayer.entries.last().end, "No redraw follows the last entry")
+    check(redraws.last() >= snapshot.prayer.entries.last().end) { "No redraw follows the last entry" }
 }
 
 fun main() {
     runTest("the Kotlin classes hold exactly the fixture's content") {
         val expected = JsonParser.parseString(fixtureJson).asJsonObject.apply { remove("writtenAt") }
         val gson = Gson().newBuilder().serializeNulls().create()
-        assertTrue(
-            expected == JsonParser.parseString(gson.toJson(snapshot)),
-            "A field differs from src/widgets/types.ts",
-        )
+        check(expected == JsonParser.parseString(gson.toJson(snapshot))) { "A field differs from src/widgets/types.ts" }
     }
     runTest("an empty, truncated or newer snapshot parses as null") {
-        assertNull(parseSnapshot(""))
-        assertNull(parseSnapshot(fixtureJson.take(1000)))
-        assertNull(parseSnapshot("""{"formatVersion":2}"""))
+        assertEquals(null, parseSnapshot(""))
+        assertEquals(null, parseSnapshot(fixtureJson.take(1000)))
+        assertEquals(null, parseSnapshot("""{"formatVersion":2}"""))
     }
     runTest("C24: at 13:19 on 15 January, Asr is in 2 h 26 min, within a minute") {
         val now = parseIstanbulTime("2027-01-15T13:19")
-        val next = assertNotNull(findCurrentEntry(snapshot.prayer.entries, now)).next
+        val next = checkNotNull(findCurrentEntry(snapshot.prayer.entries, now)).next
         assertEquals("Asr", next.name)
-        assertTrue(Duration.ofMillis(next.at - now).toMinutes() in 145..147)
+        check(Duration.ofMillis(next.at - now).toMinutes() in 145..147)
     }
     runTest("C24: no entry is current after 30 days") {
         val now = parseIstanbulTime("2027-02-11T00:00")
-        assertNull(findCurrentEntry(snapshot.verse.entries + snapshot.prayer.entries + snapshot.fasting.entries, now))
+        assertEquals(null, findCurrentEntry(snapshot.verse.entries + snapshot.prayer.entries + snapshot.fasting.entries, now))
     }
     runTest("C26: the verse changes at midnight") {
         val midnight = parseIstanbulTime("2027-01-13T00:00")
@@ -70,7 +65,7 @@ fun main() {
     }
     runTest("exact alarms redraw at the start of every entry") {
         val starts = (snapshot.verse.entries + snapshot.prayer.entries + snapshot.fasting.entries).map { it.start }
-        assertTrue(simulateRedraws(hasExactAlarms = true, delayMs = 0).containsAll(starts))
+        check(simulateRedraws(hasExactAlarms = true, delayMs = 0).containsAll(starts))
     }
     runTest("C24: the count is never negative with exact alarms that are 5 seconds late") {
         assertNeverNegative(hasExactAlarms = true, delayMs = 5_000)
