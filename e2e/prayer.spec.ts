@@ -125,7 +125,7 @@ test.describe('Month table', () => {
     await app.getButton('Next month').click();
 
     await expect(
-      getRow(page, /February 8, 1 Ramadan.*Maghrib 18:36/),
+      getRow(page, /February 8, 1 Ramadan.*Dhuhr 13:23/),
     ).toBeVisible();
   });
 

@@ -13,6 +13,22 @@ export function getPrayerLabel(
     : t(`prayer.names.${name}`);
 }
 
+/** Returns "Imsak" or "Iftar" if that is a second name for the time `name`. */
+export function getFastingLabel(
+  t: TFunction,
+  name: PrayerName,
+  method: Method,
+): string | undefined {
+  if (name === 'maghrib') {
+    return t('prayer.iftar');
+  }
+  const isImsak = name === 'fajr' && getImsakOffset(method) === 0;
+  const imsakLabel = t('prayer.imsak');
+  return isImsak && imsakLabel !== getPrayerLabel(t, name, method)
+    ? imsakLabel
+    : undefined;
+}
+
 /** Formats `minutes` with its sign, as in "+5 min". */
 export function formatAdjustment(t: TFunction, minutes: number): string {
   const sign = minutes > 0 ? '+' : '−';

@@ -10,6 +10,7 @@ import {
   type TwilightPrayer,
 } from './estimates';
 import {
+  getMidnightAltitude,
   getMinutesFromNoon,
   getNoonAltitude,
   getShadowAltitude,
@@ -137,11 +138,16 @@ function calculateRegularDay(
   return day;
 }
 
+function hasDawn(epochDay: number, { lat }: City): boolean {
+  const sun = getSunPosition(epochDay);
+  return getMidnightAltitude(lat, sun) <= -DIYANET_FAJR_ANGLE;
+}
+
 const getSummerTimes = lruMemoize(
   (year: number, city: City) =>
     calculateSummerTimes(
       getSolsticeDay(year),
-      city.lat,
+      epochDay => hasDawn(epochDay, city),
       // The madhab affects only Asr, which the summer rule does not read.
       epochDay => calculateRegularDay(epochDay, year, city, 'shafi').minutes,
     ),

@@ -1,8 +1,6 @@
 import { getNightLength, type TwilightPrayer } from './estimates';
-import { getMidnightAltitude, getSunPosition, MINUTES_PER_DAY } from './sun';
+import { MINUTES_PER_DAY } from './sun';
 import type { DayMinutes } from './types';
-
-const DAWN_ALTITUDE = -18;
 
 /** The ratio of the Fajr angle to the Isha angle. */
 const DAWN_TO_DUSK_RATIO = 18 / 16;
@@ -17,20 +15,17 @@ const MAX_RAMP_DAYS = 120;
 type SummerTimes = Record<TwilightPrayer, Map<number, number>>;
 
 type GetRegularDay = (epochDay: number) => DayMinutes;
+type HasDawn = (epochDay: number) => boolean;
 type Direction = -1 | 1;
-
-function hasDawn(epochDay: number, lat: number): boolean {
-  return getMidnightAltitude(lat, getSunPosition(epochDay)) <= DAWN_ALTITUDE;
-}
 
 /** The window is the run of days without dawn, or the solstice alone if there is none. */
 function findWindowEdge(
   solsticeDay: number,
   direction: Direction,
-  lat: number,
+  hasDawn: HasDawn,
 ): number {
   let edgeDay = solsticeDay;
-  while (!hasDawn(edgeDay + direction, lat)) {
+  while (!hasDawn(edgeDay + direction)) {
     edgeDay += direction;
   }
   return edgeDay;
@@ -77,12 +72,12 @@ function listRampDays(
 /** Calculates Fajr and Isha for a northern summer: its window and a linear ramp on each side. */
 export function calculateSummerTimes(
   solsticeDay: number,
-  lat: number,
+  hasDawn: HasDawn,
   getRegularDay: GetRegularDay,
 ): SummerTimes {
-  const firstDay = findWindowEdge(solsticeDay, -1, lat);
-  const lastDay = findWindowEdge(solsticeDay, 1, lat);
-  const referenceDay = hasDawn(firstDay, lat) ? solsticeDay : firstDay - 1;
+  const firstDay = findWindowEdge(solsticeDay, -1, hasDawn);
+  const lastDay = findWindowEdge(solsticeDay, 1, hasDawn);
+  const referenceDay = hasDawn(firstDay) ? solsticeDay : firstDay - 1;
   const duskFraction = getDuskFraction(getRegularDay(referenceDay));
   const times: SummerTimes = { fajr: new Map(), isha: new Map() };
 

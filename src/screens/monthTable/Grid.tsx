@@ -102,6 +102,7 @@ export function GridRow({ row }: { row: TimetableRow }): ReactElement {
           time => getColumn(time) === column,
         );
         const symbols = firstTime.marks.map(mark => MARK_SYMBOLS[mark]);
+        const details = secondTime ? [secondTime.digits, ...symbols] : symbols;
         return (
           <View key={column} style={styles.timeCell}>
             <Text
@@ -113,8 +114,7 @@ export function GridRow({ row }: { row: TimetableRow }): ReactElement {
             >
               {firstTime.digits}
             </Text>
-            {secondTime && <Caption>{secondTime.digits}</Caption>}
-            {symbols.length > 0 && <Caption>{symbols.join(' ')}</Caption>}
+            {details.length > 0 && <Caption>{details.join(' ')}</Caption>}
           </View>
         );
       })}
@@ -130,6 +130,6 @@ const useStyles = createThemedStyles(colors => ({
     paddingVertical: SPACING.sm,
   },
   todayRow: { backgroundColor: colors.accentWash },
-  dateCell: { justifyContent: 'center', width: 64 },
-  timeCell: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  dateCell: { width: 64 },
+  timeCell: { flex: 1, alignItems: 'center' },
 }));

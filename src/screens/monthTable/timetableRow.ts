@@ -2,7 +2,7 @@ import type { TFunction } from 'i18next';
 import { formatHijriDate } from '../../calendar/format';
 import { toHijri } from '../../calendar/hijri';
 import { findAdjacentDay } from '../../prayer/adjacentDay';
-import { getPrayerLabel } from '../../prayer/labels';
+import { getFastingLabel, getPrayerLabel } from '../../prayer/labels';
 import {
   PRAYER_NAMES,
   type Method,
@@ -50,6 +50,19 @@ export interface TimetableRow {
   times: TimetableTime[];
 }
 
+function getTimeLabel(
+  t: TFunction,
+  name: TimetableTime['name'],
+  method: Method,
+): string {
+  if (name === 'imsak') {
+    return t('prayer.imsak');
+  }
+  const label = getPrayerLabel(t, name, method);
+  const fastingLabel = getFastingLabel(t, name, method);
+  return fastingLabel ? `${label} (${fastingLabel})` : label;
+}
+
 function createTimetableTime(
   t: TFunction,
   name: TimetableTime['name'],
@@ -68,8 +81,7 @@ function createTimetableTime(
   }
   return {
     name,
-    label:
-      name === 'imsak' ? t('prayer.imsak') : getPrayerLabel(t, name, method),
+    label: getTimeLabel(t, name, method),
     digits: getClockTimeParts(minuteOfDay, locale).digits,
     description: [
       formatMinuteOfDay(minuteOfDay, locale),
@@ -121,5 +133,8 @@ export function formatLegend(
   const explanations = MARKS.filter(mark => usedMarks.includes(mark)).map(
     mark => `${MARK_SYMBOLS[mark]} ${t(`prayer.${mark}`)}`,
   );
-  return [t(`prayer.methods.${method}`), ...explanations].join(' · ');
+  const methodLabel = t('prayer.month.method', {
+    method: t(`prayer.methods.${method}`),
+  });
+  return [methodLabel, ...explanations].join(' · ');
 }

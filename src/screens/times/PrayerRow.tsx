@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { useIsLargeText } from '../../components/ui/fontScale';
 import { Text } from '../../components/ui/Text';
 import { findAdjacentDay } from '../../prayer/adjacentDay';
-import { getPrayerLabel } from '../../prayer/labels';
+import { getFastingLabel, getPrayerLabel } from '../../prayer/labels';
 import { selectPrayerPeriod } from '../../prayer/selectors';
 import type { PrayerConfig, PrayerDay, PrayerName } from '../../prayer/types';
 import { selectFormatLocale } from '../../settings/selectors';
@@ -34,24 +34,18 @@ export function PrayerRow({ name, day, config }: PrayerRowProps): ReactElement {
   const color = isCurrent ? 'accent' : 'text';
   const weight = isCurrent ? '700' : '500';
 
-  function getFastingCaption(): string | undefined {
-    if (name === 'fajr') {
-      return day.imsak === day.fajr
-        ? t('prayer.imsak')
-        : t('prayer.times.imsakAt', {
-            time: formatClockTime(day.imsak, timeZone, locale),
-          });
-    }
-    return name === 'maghrib' ? t('prayer.iftar') : undefined;
-  }
-
-  const caption = getFastingCaption();
+  const caption =
+    name === 'fajr' && day.imsak !== day.fajr
+      ? t('prayer.times.imsakAt', {
+          time: formatClockTime(day.imsak, timeZone, locale),
+        })
+      : getFastingLabel(t, name, config.method);
   const labels = (
-    <View style={isLargeText ? styles.stackedLabels : styles.inlineLabels}>
+    <View style={isLargeText && styles.stackedLabels}>
       <Text variant="headline" color={color} weight={weight}>
         {label}
       </Text>
-      {caption !== undefined && caption !== label && (
+      {caption !== undefined && (
         <Text variant="footnote" color="secondaryText" tabular>
           {caption}
         </Text>
@@ -72,21 +66,23 @@ export function PrayerRow({ name, day, config }: PrayerRowProps): ReactElement {
             <PrayerCheck date={day.date} prayer={name} startsAt={day[name]} />
           )}
         </View>
-        {!isLargeText && labels}
-        <View style={styles.time}>
-          <Text variant="headline" color={color} weight={weight} tabular>
-            {formatClockTime(day[name], timeZone, locale)}
-          </Text>
-          {adjacentDay && (
-            <Text variant="caption" color="secondaryText">
-              {t(`prayer.${adjacentDay}`)}
+        <View style={styles.content}>
+          {!isLargeText && labels}
+          <View style={styles.time}>
+            <Text variant="headline" color={color} weight={weight} tabular>
+              {formatClockTime(day[name], timeZone, locale)}
             </Text>
-          )}
-          {isCurrent && (
-            <Text variant="caption" color="accent">
-              {t('prayer.times.current')}
-            </Text>
-          )}
+            {adjacentDay && (
+              <Text variant="caption" color="secondaryText">
+                {t(`prayer.${adjacentDay}`)}
+              </Text>
+            )}
+            {isCurrent && (
+              <Text variant="caption" color="accent">
+                {t('prayer.times.current')}
+              </Text>
+            )}
+          </View>
         </View>
         <View style={styles.slot}>
           <BellToggle prayer={name} />
@@ -101,7 +97,13 @@ const useStyles = createThemedStyles(colors => ({
   currentRow: { backgroundColor: colors.accentWash },
   line: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   slot: { width: MIN_TOUCH_SIZE },
-  inlineLabels: { flexShrink: 1 },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.xs,
+  },
   stackedLabels: { paddingHorizontal: SPACING.sm, paddingTop: SPACING.xs },
   time: { flexGrow: 1, alignItems: 'flex-end' },
 }));
