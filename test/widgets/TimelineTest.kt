@@ -56,7 +56,10 @@ fun main() {
     }
     runTest("C24: no entry is current after 30 days") {
         val now = parseIstanbulTime("2027-02-11T00:00")
-        assertEquals(null, findCurrentEntry(snapshot.verse.entries + snapshot.prayer.entries + snapshot.fasting.entries, now))
+        assertEquals(
+            null,
+            findCurrentEntry(snapshot.verse.entries + snapshot.prayer.entries + snapshot.fasting.entries, now),
+        )
     }
     runTest("C26: the verse changes at midnight") {
         val midnight = parseIstanbulTime("2027-01-13T00:00")
