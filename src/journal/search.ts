@@ -39,17 +39,26 @@ export function parseSearchTerms(query: string): string[] {
   return normalizeForSearch(query).split(' ').filter(Boolean);
 }
 
-/** Keeps the entries of `type` (of any type if null) whose title or body holds all `terms`. */
+/** Returns the first `limit` entries of `type` (any if null) whose title or body holds all `terms`. */
 export function filterEntries(
   entries: readonly JournalEntry[],
   type: EntryType | null,
   terms: readonly string[],
+  limit = Infinity,
 ): JournalEntry[] {
-  return entries.filter(
-    entry =>
+  const matches: JournalEntry[] = [];
+  for (const entry of entries) {
+    if (matches.length >= limit) {
+      break;
+    }
+    if (
       (type === null || entry.type === type) &&
-      terms.every(term => getSearchText(entry).includes(term)),
-  );
+      terms.every(term => getSearchText(entry).includes(term))
+    ) {
+      matches.push(entry);
+    }
+  }
+  return matches;
 }
 
 function findWordIndex(entry: JournalEntry, term: string): number {

@@ -86,3 +86,7 @@ test('a match in the title leaves the preview at the start', () => {
   });
   expect(getPreview(entry, 'isik')).toBe(entry.body);
 });
+
+test('a search stops at the limit', () => {
+  expect(filterEntries(ENTRIES, null, ['bir'], 1)).toEqual([ENTRIES[0]]);
+});

@@ -1,5 +1,5 @@
 import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { EmptyState } from '../../components/ui/EmptyState';
@@ -7,7 +7,6 @@ import { IconButton } from '../../components/ui/IconButton';
 import { LoadingState } from '../../components/ui/LoadingState';
 import { useBottomInset } from '../../components/ui/Screen';
 import { SearchField } from '../../components/ui/SearchField';
-import { Text } from '../../components/ui/Text';
 import { getPreview } from '../../journal/search';
 import type { EntryType, JournalEntry } from '../../journal/tables';
 import { createThemedStyles } from '../../theme/theme';
@@ -17,13 +16,18 @@ import { BackupHint } from './BackupHint';
 import { DraftGroup } from './DraftGroup';
 import { EntryListItem } from './EntryListItem';
 import { JournalNotices } from './JournalNotices';
+import { MatchCount } from './MatchCount';
 import { TypeFilter } from './TypeFilter';
 import { useEntrySearch } from './useEntrySearch';
 
 const NEW_BUTTON_SIZE = 56;
 
-/** FlashList lays out all of its data on each change, so it gets the matches in pages. */
-const PAGE_SIZE = 200;
+/** A keystroke searches and lays out only this many matches; scrolling adds more. */
+const PAGE_SIZE = 40;
+
+/** Points rendered beyond the viewport. A search replaces every rendered row on each keystroke. */
+const DRAW_DISTANCE = 250;
+const SEARCH_DRAW_DISTANCE = 80;
 
 function getEntryId(entry: JournalEntry): string {
   return entry.id;
@@ -46,11 +50,8 @@ export function EntryList({
   const [type, setType] = useState<EntryType | null>(null);
   const [query, setQuery] = useState('');
   const [rowLimit, setRowLimit] = useState(PAGE_SIZE);
-  const { terms, matches } = useEntrySearch(type, query);
-  const rows = useMemo(
-    () => matches?.slice(0, rowLimit) ?? [],
-    [matches, rowLimit],
-  );
+  const { terms, matches } = useEntrySearch(type, query, rowLimit);
+  const rows = matches ?? [];
   const isSearching = terms.length > 0;
   const isFiltered = isSearching || type !== null;
 
@@ -93,15 +94,8 @@ export function EntryList({
           <DraftGroup />
         </View>
       )}
-      {isFiltered && matches !== null && matches.length > 0 && (
-        <Text
-          aria-live="polite"
-          variant="footnote"
-          color="secondaryText"
-          style={styles.count}
-        >
-          {t('journal.entryCount', { count: matches.length })}
-        </Text>
+      {isFiltered && rows.length > 0 && (
+        <MatchCount type={type} query={query} />
       )}
     </View>
   );
@@ -123,11 +117,12 @@ export function EntryList({
       <FlashList
         data={rows}
         keyExtractor={getEntryId}
+        drawDistance={isSearching ? SEARCH_DRAW_DISTANCE : DRAW_DISTANCE}
         renderItem={renderRow}
         ListHeaderComponent={header}
         ListEmptyComponent={emptyState}
         onEndReached={() => setRowLimit(rows.length + PAGE_SIZE)}
-        onEndReachedThreshold={4}
+        onEndReachedThreshold={2}
         // Otherwise new matches are inserted above the viewport, and push the search field out of it.
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
@@ -152,7 +147,6 @@ export function EntryList({
 const useStyles = createThemedStyles(colors => ({
   header: { gap: SPACING.sm, paddingTop: SPACING.sm },
   overview: { gap: SPACING.lg },
-  count: { paddingHorizontal: SPACING.lg },
   newButton: {
     position: 'absolute',
     right: GUTTER,

@@ -38,6 +38,7 @@ function useSearchIndex(entries: readonly JournalEntry[]): boolean {
 export function useEntrySearch(
   type: EntryType | null,
   query: string,
+  limit: number,
 ): EntrySearch {
   const entries = useAppSelector(selectEntries);
   const isIndexed = useSearchIndex(entries);
@@ -46,7 +47,7 @@ export function useEntrySearch(
     const isReady = isIndexed || terms.length === 0;
     return {
       terms,
-      matches: isReady ? filterEntries(entries, type, terms) : null,
+      matches: isReady ? filterEntries(entries, type, terms, limit) : null,
     };
-  }, [entries, isIndexed, type, query]);
+  }, [entries, isIndexed, type, query, limit]);
 }
