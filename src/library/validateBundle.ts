@@ -13,8 +13,7 @@ const MAX_DAILY_LENGTH = 200;
 
 type Issues = Generator<BundleIssue>;
 
-export type ValidationResult =
-  { bundle: ContentBundle } | { issues: BundleIssue[] };
+type ValidationResult = { bundle: ContentBundle } | { issues: BundleIssue[] };
 
 function listIds(entries: readonly { id: string }[]): string[] {
   return entries.map(entry => entry.id);
