@@ -32,7 +32,13 @@ export const librarySlice = createSlice({
       state.isRefreshing = false;
     },
   },
+  selectors: {
+    selectDownloadedBundle: state => state.downloadedBundle,
+    selectIsRefreshing: state => state.isRefreshing,
+  },
 });
 
 export const { bundleActivated, refreshStarted, refreshFinished } =
   librarySlice.actions;
+export const { selectDownloadedBundle, selectIsRefreshing } =
+  librarySlice.selectors;

@@ -8,6 +8,7 @@ import {
   bundleActivated,
   refreshFinished,
   refreshStarted,
+  selectIsRefreshing,
 } from './librarySlice';
 import { selectBundle } from './selectors';
 import { bundleDownload } from './tables';
@@ -66,7 +67,7 @@ function installBundle(json: string): AppThunk<Promise<RefreshResult>> {
 /** Never rejects. With any result but `updated`, the current bundle stays. */
 export function refreshBundle(): AppThunk<Promise<RefreshResult>> {
   return async (dispatch, getState, { services }) => {
-    if (getState().library.isRefreshing) {
+    if (selectIsRefreshing(getState())) {
       return 'alreadyRunning';
     }
     dispatch(refreshStarted());

@@ -5,10 +5,11 @@ import { selectRow } from '../storage/selectors';
 import { BUILT_IN_BUNDLE } from './builtInBundle';
 import type { ContentBundle, LibraryText, Mood } from './bundleSchema';
 import { formatCitation } from './formatSource';
+import { selectDownloadedBundle } from './librarySlice';
 import { retainedTexts } from './tables';
 
 export function selectBundle(state: RootState): ContentBundle {
-  return state.library.downloadedBundle ?? BUILT_IN_BUNDLE;
+  return selectDownloadedBundle(state) ?? BUILT_IN_BUNDLE;
 }
 
 export const selectTextsById = createSelector(
