@@ -4,6 +4,7 @@ import { AppRegistry } from 'react-native';
 import { name as appName } from './app.json';
 import { registerBackgroundRefresh } from './native/backgroundRefresh';
 import { nativeServices } from './native/services';
+import { startSharedFileCleanup } from './native/shareSheet';
 import { App } from './src/App';
 import { createRuntime } from './src/runtime';
 
@@ -14,4 +15,5 @@ function Root() {
 }
 
 registerBackgroundRefresh(runtime.refreshInBackground);
+startSharedFileCleanup();
 AppRegistry.registerComponent(appName, () => Root);
