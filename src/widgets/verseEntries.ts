@@ -1,4 +1,5 @@
 import { getDailyMessage } from '../library/dailyMessage';
+import { attachPauseMarks } from '../text/attachPauseMarks';
 import { listDates } from '../time/isoDate';
 import { getZonedInstant } from '../time/timeZone';
 import { createCitationFormatter } from './batchFormatters';
@@ -23,7 +24,7 @@ export function buildVerseEntries({
       start: midnights[index],
       end: midnights[index + 1],
       title,
-      arabic: verse.arabic,
+      arabic: attachPauseMarks(verse.arabic),
       text: verse.translations[language],
       source: formatCitation(verse.source),
     };

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import type { TextStyle } from 'react-native';
 import { selectSettings } from '../../settings/selectors';
 import { useAppSelector } from '../../state/hooks';
+import { attachPauseMarks } from '../../text/attachPauseMarks';
 import { ARABIC_FONTS } from '../../theme/tokens';
 import { useFontScale } from './fontScale';
 import { Text, type TextProps } from './Text';
@@ -21,11 +22,6 @@ interface ArabicTextProps extends Omit<TextProps, 'children' | 'variant'> {
   size?: number;
   /** Ignores the Arabic size setting and the system's text size, for images. */
   fixedSize?: boolean;
-}
-
-/** A pause mark that wraps to the start of a line is drawn twice. */
-function attachPauseMarks(text: string): string {
-  return text.replace(/ (?=[\u06D6-\u06DD\u06E9])/g, '\u00A0');
 }
 
 export function ArabicText({
