@@ -42,10 +42,10 @@ export const notifier: Notifier = {
     return triggers.map(({ notification }) => toScheduledAlert(notification));
   },
   async getStatus() {
-    const [settings, isBatteryOptimized, channels] = await Promise.all([
+    const [settings, isBatteryOptimized, blockedFlags] = await Promise.all([
       notifee.getNotificationSettings(),
       notifee.isBatteryOptimizationEnabled(),
-      notifee.getChannels(),
+      Promise.all(ALERT_CHANNELS.map(id => notifee.isChannelBlocked(id))),
     ]);
     return {
       platform: IS_ANDROID ? 'android' : 'ios',
@@ -53,7 +53,7 @@ export const notifier: Notifier = {
       allowsExactAlarms:
         settings.android.alarm !== AndroidNotificationSetting.DISABLED,
       isBatteryOptimized,
-      hasBlockedChannel: channels.some(channel => channel.blocked),
+      hasBlockedChannel: blockedFlags.includes(true),
     };
   },
   async createChannels(getName) {

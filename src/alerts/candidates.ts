@@ -152,7 +152,7 @@ function listDailyMessageAlerts(date: IsoDate, inputs: AlertInputs): Alert[] {
     {
       id: `dailyMessage-${date}T${settings.dailyMessageTime}`,
       at: getZonedInstant(date, minuteOfDay, deviceTimeZone),
-      title: getTranslator(language)('alerts.notification.dailyMessage'),
+      title: getTranslator(language)('library.dailyMessage'),
       body: `${translations[language]}\n${citation}`,
       channel: 'reminder',
       path: 'today',
