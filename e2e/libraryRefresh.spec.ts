@@ -1,5 +1,5 @@
 // Jest runs these downloads on axios's fetch adapter; a browser, like a phone, uses XMLHttpRequest.
-import { BUILT_IN_BUNDLE } from '../src/library/builtInBundle';
+import { BUILT_IN_BUNDLE } from '../dev/node/dataFiles';
 import { MAX_BUNDLE_BYTES } from '../src/library/bundleSchema';
 import {
   createNextBundle,

@@ -1,5 +1,5 @@
 import { EXHAUSTED_DRAW_STATE } from '../dev/sampleData/draws';
-import { BUILT_IN_BUNDLE } from '../src/library/builtInBundle';
+import { BUILT_IN_BUNDLE } from '../dev/node/dataFiles';
 import { expect, test } from './support/fixtures';
 
 const AT_LIMIT = { documents: { drawState: EXHAUSTED_DRAW_STATE } };

@@ -1,12 +1,13 @@
+import { createOfflineGeoService } from '../src/places/offlineGeoService';
 import type { Services } from '../src/services/services';
 import { adSlot } from './adSlot';
 import { authenticator } from './authenticator';
 import { billingService } from './billingService';
 import { compass } from './compass';
 import { contentSource } from './contentSource';
+import { dataFiles } from './dataFiles';
 import { deviceService } from './deviceService';
 import { fileService } from './fileService';
-import { geoService } from './geoService';
 import { haptics } from './haptics';
 import { locationService } from './locationService';
 import { notifier } from './notifier';
@@ -21,9 +22,10 @@ export const nativeServices: Services = {
   clock: { now: () => Date.now() },
   compass,
   contentSource,
+  dataFiles,
   device: deviceService,
   files: fileService,
-  geo: geoService,
+  geo: createOfflineGeoService(dataFiles),
   haptics,
   location: locationService,
   notifier,

@@ -5,9 +5,9 @@ import { storageService } from '../../native/storageService';
 import { createControlRegistry, type ControlStates } from '../controls';
 import { getControlStates, storeScenarioData } from '../scenario';
 import { createStandInServices } from '../standIns/services';
+import { browserDataFiles } from './dataFiles';
 import { browserDeviceService } from './deviceService';
 import { createBrowserFileService } from './fileService';
-import { createBrowserGeoService } from './geoService';
 import { renderInto } from './renderInto';
 import { createBrowserShareService } from './shareService';
 
@@ -34,9 +34,9 @@ export async function mountApp(root: HTMLElement): Promise<void> {
   );
   const runtime = createRuntime(
     createStandInServices(controls, {
+      dataFiles: browserDataFiles,
       device: browserDeviceService,
       files: createBrowserFileService(),
-      geo: createBrowserGeoService(),
       haptics: { play: () => navigator.vibrate?.(10) },
       share: createBrowserShareService(controls),
       storage: storageService,

@@ -1,7 +1,9 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Provider as StoreProvider } from 'react-redux';
 import { Text } from '../../src/components/ui/Text';
+import { useAppSelector } from '../../src/state/hooks';
+import { selectLaunchStatus } from '../../src/state/launchSlice';
 import { SPACING } from '../../src/theme/tokens';
 import { AlertsSection } from './AlertsSection';
 import { BillingSection } from './BillingSection';
@@ -23,18 +25,24 @@ export function DevPanel(props: SectionProps): ReactElement {
           Stand-ins
         </Text>
         <ClockSection {...props} />
-        <LocationSection {...props} />
         <DeviceSection {...props} />
-        <BillingSection {...props} />
-        <AlertsSection {...props} />
-        <WidgetsSection {...props} />
-        <CompassSection {...props} />
-        <LockSection {...props} />
-        <ShareSection {...props} />
-        <ContentSection {...props} />
+        <AfterLaunch>
+          <LocationSection {...props} />
+          <BillingSection {...props} />
+          <AlertsSection {...props} />
+          <WidgetsSection {...props} />
+          <CompassSection {...props} />
+          <LockSection {...props} />
+          <ShareSection {...props} />
+          <ContentSection {...props} />
+        </AfterLaunch>
       </ScrollView>
     </StoreProvider>
   );
+}
+
+function AfterLaunch({ children }: { children: ReactNode }): ReactNode {
+  return useAppSelector(selectLaunchStatus) === 'ready' && children;
 }
 
 const styles = StyleSheet.create({

@@ -1,3 +1,4 @@
+import { createOfflineGeoService } from '../../src/places/offlineGeoService';
 import type { Services } from '../../src/services/services';
 import type { ControlRegistry } from '../controls';
 import { createAdSlotStandIn } from './adSlot';
@@ -17,7 +18,7 @@ import { createWidgetsStandIn } from './widgets';
 /** The services that come from the host: a browser, a phone or Node. */
 export type HostServices = Pick<
   Services,
-  'device' | 'files' | 'geo' | 'haptics' | 'share' | 'storage'
+  'dataFiles' | 'device' | 'files' | 'haptics' | 'share' | 'storage'
 >;
 
 export function createStandInServices(
@@ -34,8 +35,9 @@ export function createStandInServices(
     billing: createBillingStandIn(context),
     compass: createCompassStandIn(context),
     contentSource: createContentSourceStandIn(context),
+    dataFiles: host.dataFiles,
     files: host.files,
-    geo: createGeoStandIn(context, host.geo),
+    geo: createGeoStandIn(context, createOfflineGeoService(host.dataFiles)),
     haptics: host.haptics,
     location: createLocationStandIn(context),
     notifier: createNotifierStandIn(context),

@@ -2,8 +2,8 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { ContentBundle } from './bundleSchema';
 
 interface LibraryState {
-  /** Set only to a valid bundle that is newer than the built-in one. */
-  downloadedBundle: ContentBundle | null;
+  /** The built-in bundle or a newer download; `null` until launch has read it. */
+  bundle: ContentBundle | null;
   isRefreshing: boolean;
 }
 
@@ -14,7 +14,7 @@ declare module '../state/types' {
 }
 
 const initialState: LibraryState = {
-  downloadedBundle: null,
+  bundle: null,
   isRefreshing: false,
 };
 
@@ -23,7 +23,7 @@ export const librarySlice = createSlice({
   initialState,
   reducers: {
     bundleActivated(state, action: PayloadAction<ContentBundle>) {
-      state.downloadedBundle = action.payload;
+      state.bundle = action.payload;
     },
     refreshStarted(state) {
       state.isRefreshing = true;
@@ -33,12 +33,12 @@ export const librarySlice = createSlice({
     },
   },
   selectors: {
-    selectDownloadedBundle: state => state.downloadedBundle,
+    selectLoadedBundle: state => state.bundle,
     selectIsRefreshing: state => state.isRefreshing,
   },
 });
 
 export const { bundleActivated, refreshStarted, refreshFinished } =
   librarySlice.actions;
-export const { selectDownloadedBundle, selectIsRefreshing } =
+export const { selectLoadedBundle, selectIsRefreshing } =
   librarySlice.selectors;

@@ -32,6 +32,14 @@ function parseBundle(json: string): ContentBundle | undefined {
   }
 }
 
+/** The content build validated this file, so launch does not repeat that work. */
+export function loadBuiltInBundle(): AppThunk<Promise<void>> {
+  return async (dispatch, _, { services }) => {
+    const json = await services.dataFiles.readText('bundle.json');
+    dispatch(bundleActivated(JSON.parse(json)));
+  };
+}
+
 /** Activates the stored download, unless the built-in bundle is as new or the download is damaged. */
 export function loadDownloadedBundle(): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {

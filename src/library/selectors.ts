@@ -2,14 +2,19 @@ import { createSelector } from '@reduxjs/toolkit';
 import { selectLanguage } from '../settings/selectors';
 import type { RootState } from '../state/types';
 import { selectRow } from '../storage/selectors';
-import { BUILT_IN_BUNDLE } from './builtInBundle';
 import type { ContentBundle, LibraryText, Mood } from './bundleSchema';
 import { formatCitation } from './formatSource';
-import { selectDownloadedBundle } from './librarySlice';
+import { selectLoadedBundle } from './librarySlice';
 import { retainedTexts } from './tables';
 
 export function selectBundle(state: RootState): ContentBundle {
-  return selectDownloadedBundle(state) ?? BUILT_IN_BUNDLE;
+  const bundle = selectLoadedBundle(state);
+  if (!bundle) {
+    throw new Error(
+      'selectBundle was called before loadBuiltInBundle resolved',
+    );
+  }
+  return bundle;
 }
 
 export const selectTextsById = createSelector(

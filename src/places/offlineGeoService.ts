@@ -1,3 +1,4 @@
+import type { DataFiles } from '../services/dataFiles';
 import type { CityList, GeoService } from '../services/geoService';
 import { buildCityIndex } from './cityIndex';
 import { toCity } from './cityRecord';
@@ -20,14 +21,13 @@ async function parseCityList(fileText: string): Promise<CityList> {
   };
 }
 
-/** `readCityFile` resolves to the text of assets/data/cities.tsv. It runs on first use. */
-export function createOfflineGeoService(
-  readCityFile: () => Promise<string>,
-): GeoService {
+/** Reads the city file on first use. */
+export function createOfflineGeoService(dataFiles: DataFiles): GeoService {
   let cityListPromise: Promise<CityList> | undefined;
 
   function loadCityList(): Promise<CityList> {
-    cityListPromise ??= readCityFile()
+    cityListPromise ??= dataFiles
+      .readText('cities.tsv')
       .then(parseCityList)
       .catch(error => {
         // Lets the next call retry.

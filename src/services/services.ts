@@ -4,6 +4,7 @@ import type { BillingService } from './billingService';
 import type { Clock } from './clock';
 import type { Compass } from './compass';
 import type { ContentSource } from './contentSource';
+import type { DataFiles } from './dataFiles';
 import type { DeviceService } from './deviceService';
 import type { FileService } from './fileService';
 import type { GeoService } from './geoService';
@@ -22,6 +23,7 @@ export interface Services {
   clock: Clock;
   compass: Compass;
   contentSource: ContentSource;
+  dataFiles: DataFiles;
   device: DeviceService;
   files: FileService;
   geo: GeoService;

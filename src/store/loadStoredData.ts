@@ -1,4 +1,4 @@
-import { loadDownloadedBundle } from '../library/refresh';
+import { loadBuiltInBundle, loadDownloadedBundle } from '../library/refresh';
 import type { LaunchFailure } from '../state/launchSlice';
 import type { AppThunk } from '../state/types';
 import { loadLaunchTables } from '../storage/load';
@@ -13,7 +13,10 @@ import { ALL_TABLES } from './tables';
 export function loadStoredData(): AppThunk<Promise<LaunchFailure | undefined>> {
   return async (dispatch, getState) => {
     try {
-      await dispatch(loadLaunchTables(ALL_TABLES));
+      await Promise.all([
+        dispatch(loadLaunchTables(ALL_TABLES)),
+        dispatch(loadBuiltInBundle()),
+      ]);
     } catch {
       return 'readFailed';
     }

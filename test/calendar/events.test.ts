@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { BUILT_IN_BUNDLE } from '../../src/library/builtInBundle';
+import { BUILT_IN_BUNDLE } from '../../dev/node/dataFiles';
 import {
   getEventsOnDate,
   listEventsInRange,

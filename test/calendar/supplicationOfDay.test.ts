@@ -1,4 +1,4 @@
-import { BUILT_IN_BUNDLE } from '../../src/library/builtInBundle';
+import { BUILT_IN_BUNDLE } from '../../dev/node/dataFiles';
 import { getSupplicationOfDay } from '../../src/calendar/supplicationOfDay';
 import { listDates } from '../../src/time/isoDate';
 import { createConfig } from './fixtures';

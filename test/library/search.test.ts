@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { LANGUAGES } from '../../src/i18n/language';
-import { BUILT_IN_BUNDLE } from '../../src/library/builtInBundle';
+import { BUILT_IN_BUNDLE } from '../../dev/node/dataFiles';
 import { formatCitation } from '../../src/library/formatSource';
 import { searchTexts } from '../../src/library/search';
 

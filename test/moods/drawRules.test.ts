@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { BUILT_IN_BUNDLE } from '../../src/library/builtInBundle';
+import { BUILT_IN_BUNDLE } from '../../dev/node/dataFiles';
 import { resolveDraw } from '../../src/moods/drawRules';
 import { drawStateDocument } from '../../src/moods/tables';
 import { FREE_LIMITS, PREMIUM_LIMITS } from '../../src/premium/limits';

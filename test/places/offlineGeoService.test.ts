@@ -10,7 +10,7 @@ const ROWS = [
 
 test('the file is read once, on first use', async () => {
   const readFile = jest.fn().mockResolvedValue(ROWS.join('\n'));
-  const geo = createOfflineGeoService(readFile);
+  const geo = createOfflineGeoService({ readText: readFile });
   expect(readFile).not.toHaveBeenCalled();
   await Promise.all([geo.searchCity('u', 'en'), geo.timeZoneFor(48, 10)]);
   expect(readFile).toHaveBeenCalledTimes(1);
@@ -21,13 +21,15 @@ test('a failed read is retried by the next search', async () => {
     .fn()
     .mockRejectedValueOnce(new Error('EIO'))
     .mockResolvedValue(ROWS.join('\n'));
-  const geo = createOfflineGeoService(readFile);
+  const geo = createOfflineGeoService({ readText: readFile });
   await expect(geo.searchCity('ulm', 'en')).rejects.toThrow('EIO');
   expect(await geo.searchCity('ulm', 'en')).toMatchObject([{ name: 'Ulm' }]);
 });
 
 test('a file checked out with CRLF line ends gives the same cities', async () => {
-  const geo = createOfflineGeoService(async () => ROWS.join('\r\n'));
+  const geo = createOfflineGeoService({
+    readText: async () => ROWS.join('\r\n'),
+  });
   expect(await geo.searchCity('ulm', 'en')).toMatchObject([
     { name: 'Ulm', timeZone: 'Europe/Berlin' },
   ]);

@@ -1,4 +1,5 @@
 import { createControlRegistry } from '../../dev/controls';
+import { nodeDataFiles } from '../../dev/node/dataFiles';
 import { getControlStates, storeScenarioData } from '../../dev/scenario';
 import { createStandInServices } from '../../dev/standIns/services';
 import { createRuntime } from '../../src/runtime';
@@ -50,7 +51,7 @@ async function launch(runtime, controls, storage) {
 
 /**
  * Starts the real runtime on stand-ins, from a Scenario (dev/scenario.ts).
- * `serviceOverrides` must supply `files`, `geo` or `share` if the test uses them.
+ * `serviceOverrides` must supply `files` or `share` if the test uses them.
  */
 export async function startTestApp(
   scenario = {},
@@ -58,7 +59,11 @@ export async function startTestApp(
 ) {
   const controls = createControlRegistry(getControlStates(scenario));
   const runtime = createRuntime({
-    ...createStandInServices(controls, { device: nodeDevice, storage }),
+    ...createStandInServices(controls, {
+      dataFiles: nodeDataFiles,
+      device: nodeDevice,
+      storage,
+    }),
     ...serviceOverrides,
   });
   await storeScenarioData(runtime, scenario);

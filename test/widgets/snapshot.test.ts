@@ -5,7 +5,7 @@ import { toHijri } from '../../src/calendar/hijri';
 import { selectHijriConfig } from '../../src/calendar/selectors';
 import { getTranslator } from '../../src/i18n/i18n';
 import { LANGUAGES } from '../../src/i18n/language';
-import { BUILT_IN_BUNDLE } from '../../src/library/builtInBundle';
+import { BUILT_IN_BUNDLE } from '../../dev/node/dataFiles';
 import {
   getDailyMessage,
   selectDailyMessage,

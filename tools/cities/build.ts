@@ -1,9 +1,9 @@
 import { mkdirSync, writeFileSync } from 'node:fs';
+import { DATA_FILE_PATHS } from '../../dev/node/dataFiles';
 import path from 'node:path';
 import { findBorderTowns } from './borderTowns';
 import { formatCityFile } from './formatCityFile';
 import { isCapital, readPlaces, type Place } from './geoNames';
-import { CITY_FILE_PATH } from './nodeGeoService';
 import { matchCityTranslations } from './translations';
 import { addTurkishDistricts } from './turkishDistricts';
 
@@ -43,8 +43,8 @@ const fileText = formatCityFile(
   translations,
 );
 
-mkdirSync(path.dirname(CITY_FILE_PATH), { recursive: true });
-writeFileSync(CITY_FILE_PATH, fileText);
+mkdirSync(path.dirname(DATA_FILE_PATHS['cities.tsv']), { recursive: true });
+writeFileSync(DATA_FILE_PATHS['cities.tsv'], fileText);
 console.log(
   `Wrote ${listedPlaces.length} cities and ${borderTowns.length} border towns (${Buffer.byteLength(fileText)} bytes)`,
 );

@@ -6,7 +6,7 @@ import {
   type HijriConfig,
 } from '../../src/calendar/hijri';
 import { LANGUAGES } from '../../src/i18n/language';
-import { BUILT_IN_BUNDLE } from '../../src/library/builtInBundle';
+import { BUILT_IN_BUNDLE } from '../../dev/node/dataFiles';
 import { calculatePrayerDay } from '../../src/prayer/calculatePrayerDay';
 import { getDefaultCalendarSource } from '../../src/prayer/defaults';
 import { prayerSettingsDocument } from '../../src/prayer/tables';

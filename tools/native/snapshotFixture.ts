@@ -1,7 +1,7 @@
 import { SAMPLE_CITIES } from '../../dev/sampleData/cities';
 import { createHijriConfig } from '../../src/calendar/hijri';
 import { calendarSettingsDocument } from '../../src/calendar/tables';
-import { BUILT_IN_BUNDLE } from '../../src/library/builtInBundle';
+import { BUILT_IN_BUNDLE } from '../../dev/node/dataFiles';
 import { prayerSettingsDocument } from '../../src/prayer/tables';
 import { buildWidgetContent } from '../../src/widgets/snapshot';
 import { serializeSnapshot } from '../../src/widgets/synchronize';

@@ -122,7 +122,7 @@ export function findXcodeProjectFaults(): string[] {
     ),
     ...TARGET_NAMES.flatMap(findTargetFaults),
     ...findMissing(
-      listFiles('assets', /\/[^./][^/]*$/),
+      [...listFiles('assets', /\/[^./][^/]*$/), 'content/bundle.json'],
       listTargetFiles('Ferah', 'Resources'),
       'Target Ferah omits an asset',
     ),
