@@ -22,6 +22,11 @@ function getBodyField(page) {
   return page.getByRole('textbox', { name: 'Your entry' });
 }
 
+/** Closing the editor goes back in the browser's history, which would abort a restart. */
+function waitUntilEditorClosed(page) {
+  return expect(page).not.toHaveURL(/journal\/new/);
+}
+
 test('acceptance check 5: an empty journal offers New, and an empty body cannot be saved', async ({
   app,
   page,
@@ -47,6 +52,7 @@ test('acceptance check 6: at 30 entries New opens the paywall, and an edit saves
   await getBodyField(page).fill('Changed');
   await app.getButton('Save').click();
   await expect(app.getText('Saved')).toBeVisible();
+  await waitUntilEditorClosed(page);
   await app.restart('journal');
   await expect(app.getText('Changed')).toBeVisible();
   await expect(app.getText(FIRST_ENTRY.body)).toBeHidden();
@@ -100,6 +106,7 @@ test('"Add to journal" links the message and its mood', async ({
   await getBodyField(page).fill('This helped');
   await app.getButton('Save').click();
   await expect(app.getText('Saved')).toBeVisible();
+  await waitUntilEditorClosed(page);
   await app.restart('journal');
   await page.getByRole('button', { name: 'Hope This helped' }).click();
   await expect(app.getButton('Remove the linked text')).toBeVisible();
@@ -112,6 +119,7 @@ test('C28: a draft survives Back and a killed app', async ({ app, page }) => {
   await app.getButton('Back').click();
   await expect(app.getText('Kept as a draft')).toBeVisible();
   await expect(app.getText('Half a thought')).toBeVisible();
+  await waitUntilEditorClosed(page);
   await app.restart('journal/new');
   await expect(getBodyField(page)).toHaveValue('Half a thought');
 });
