@@ -50,7 +50,7 @@ phrases:
       de: { from: Meine Genüge, to: außer Ihm. }
 
   - id: hamdan-kathiran
-    source: muslim:600
+    source: tirmidhi:3456
     ar: الْحَمْدُ لِلَّهِ حَمْدًا كَثِيرًا طَيِّبًا مُبَارَكًا فِيهِ
     tr: Allah’a çokça, tertemiz ve bereketli bir hamd ile hamdolsun.
     en: 'Praise be to Allah: abundant, pure and blessed praise.'
@@ -110,7 +110,7 @@ phrases:
     de: Ich suche Zuflucht bei Allah vor dem verstoßenen Satan.
 
   - id: astaghfirullah
-    source: muslim:591
+    source: muslim:484d
     ar: أَسْتَغْفِرُ اللَّهَ
     tr: Allah’tan bağışlanma dilerim.
     en: I ask Allah for forgiveness.

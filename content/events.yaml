@@ -18,7 +18,7 @@
   descriptions:
     tr: Muharrem’in onuncu günü, Hz. Musa ile kavminin kurtuluşunu hatırlatır ve geleneksel olarak oruçla geçirilir. Peygamberimizin torunu Hz. Hüseyin’in Kerbela’da şehit edilişi de bu günde hüzünle anılır. Birçok evde aşure pişirilip komşularla paylaşılır.
     en: The tenth of Muharram recalls the deliverance of Moses and his people, and is traditionally a day of fasting. It is also a day of sorrow for Husayn, the Prophet’s grandson, who was martyred at Karbala.
-    de: Der zehnte Muharram erinnert an die Rettung von Moses und seinem Volk; traditionell wird an ihm gefastet. Er ist auch ein Tag der Trauer um Husain, den Enkel des Propheten, der in Kerbela den Märtyrertod fand.
+    de: Der zehnte Muharram erinnert an die Rettung von Musa und seinem Volk; traditionell wird an ihm gefastet. Er ist auch ein Tag der Trauer um Husain, den Enkel des Propheten, der in Kerbela den Märtyrertod fand.
 
 - id: mevlid
   kind: holy_night
@@ -70,7 +70,7 @@
   hijriDay: 15
   names: { tr: Berat Kandili, en: Laylat al-Bara’ah, de: Berat-Nacht }
   descriptions:
-    tr: Şaban ayının on beşinci gecesi, geleneksel olarak af ve arınma gecesi bilinir. Ramazan’a iki hafta kala bağışlanma dilemek ve kırgınlıkları geride bırakmak için bir vesiledir.
+    tr: Şaban ayının on beşinci gecesi, geleneksel olarak af ve arınma gecesi kabul edilir. Ramazan’a iki hafta kala bağışlanma dilemek ve kırgınlıkları geride bırakmak için bir vesiledir.
     en: The middle night of Sha’ban, also called Shab-e-Barat, is traditionally known as a night of forgiveness. With Ramadan two weeks away, many ask for pardon and let go of old grudges.
     de: Die Nacht in der Mitte des Schaban gilt traditionell als Nacht der Vergebung. Zwei Wochen vor dem Ramadan bitten viele um Verzeihung und lassen alten Groll los.
 
@@ -128,7 +128,7 @@
     de: Ramadanfest, 2. Tag
   descriptions:
     tr: Bayram, akraba, komşu ve dost ziyaretleriyle sürer. Uzun zamandır sesini duymadığın birini aramak için güzel bir gün.
-    en: In many countries Eid continues with visits to relatives, neighbours and friends. It is a good day to call someone whose voice you have missed.
+    en: In many countries Eid continues with visits to relatives, neighbors and friends. It is a good day to call someone whose voice you have missed.
     de: In vielen Ländern geht das Fest mit Besuchen bei Verwandten, Nachbarn und Freunden weiter. Ein guter Tag, um jemanden anzurufen, den du lange nicht gehört hast.
 
 - id: eid-fitr-3
@@ -161,8 +161,8 @@
   names: { tr: Kurban Bayramı, en: Eid al-Adha, de: Opferfest }
   descriptions:
     tr: Hz. İbrahim ile oğlunun Allah’a teslimiyetinin anıldığı bayramdır. İlk gün bayram namazının ardından kurbanlar kesilir; aileyle, komşularla ve ihtiyaç sahipleriyle paylaşılır. Bayramın mübarek olsun.
-    en: The Festival of Sacrifice recalls the trust that Abraham and his son placed in Allah. After the Eid prayer, the sacrifice is shared with family, neighbours and people in need. Eid Mubarak.
-    de: Eid al-Adha erinnert an das Vertrauen, das Abraham und sein Sohn in Allah setzten. Nach dem Festgebet wird das Opferfleisch mit Familie, Nachbarn und Bedürftigen geteilt. Ein gesegnetes Fest!
+    en: The Festival of Sacrifice recalls the trust that Abraham and his son placed in Allah. After the Eid prayer, the sacrifice is shared with family, neighbors and people in need. Eid Mubarak.
+    de: Eid al-Adha erinnert an das Vertrauen, das Ibrahim und sein Sohn in Allah setzten. Nach dem Festgebet wird das Opferfleisch mit Familie, Nachbarn und Bedürftigen geteilt. Ein gesegnetes Fest!
 
 - id: eid-adha-2
   kind: festival

@@ -5,14 +5,14 @@
   ar: مَا مِنِ امْرِئٍ تَكُونُ لَهُ صَلَاةٌ بِلَيْلٍ يَغْلِبُهُ عَلَيْهَا نَوْمٌ إِلَّا كُتِبَ لَهُ أَجْرُ صَلَاتِهِ وَكَانَ نَوْمُهُ عَلَيْهِ صَدَقَةً
   tr: Gece namazı kılmayı âdet edinen kimse uykusuna yenik düşerse ona namazının sevabı yine yazılır; uykusu da kendisine verilmiş bir sadaka olur.
   en: Whenever someone who usually prays at night is overcome by sleep, the reward of their prayer is still recorded for them, and their sleep is a charity given to them.
-  de: Wer nachts zu beten pflegt und vom Schlaf überwältigt wird, dem wird der Lohn seines Gebets dennoch gutgeschrieben, und sein Schlaf ist ein Geschenk an ihn.
+  de: Wer nachts zu beten pflegt und vom Schlaf überwältigt wird, dem wird der Lohn seines Gebets dennoch gutgeschrieben, und sein Schlaf ist eine milde Gabe für ihn.
 
 - source: abudawud:1488
   moods: [hope, sadness]
   ar: إِنَّ رَبَّكُمْ تَبَارَكَ وَتَعَالَى حَيِيٌّ كَرِيمٌ يَسْتَحْيِي مِنْ عَبْدِهِ إِذَا رَفَعَ يَدَيْهِ إِلَيْهِ أَنْ يَرُدَّهُمَا صِفْرًا
   tr: Şanı yüce Rabbiniz hayâ sahibidir, cömerttir. Kulu ellerini O’na kaldırdığında onları boş çevirmekten hayâ eder.
-  en: Your Lord, Blessed and Exalted, is modest and generous. When His servant raises his hands to Him, He is too gracious to send them back empty.
-  de: Euer Herr, der Segensreiche und Erhabene, ist feinfühlig und großzügig. Erhebt Sein Diener die Hände zu Ihm, so scheut Er sich, sie leer zurückzuweisen.
+  en: Your Lord, Blessed and Exalted, is modest and generous. When His servant raises his hands to Him, He shies from sending them back empty.
+  de: Euer Herr, der Segensreiche und Erhabene, ist feinfühlig und großzügig. Erhebt Sein Diener die Hände zu Ihm, so scheut Er sich, sie leer zurückkehren zu lassen.
 
 - source: abudawud:1521
   moods: [regret]
@@ -79,7 +79,7 @@
   ar: يَا بِلَالُ أَقِمِ الصَّلَاةَ أَرِحْنَا بِهَا
   tr: Ey Bilal! Namaz için kamet getir de bizi onunla rahatlat.
   en: Bilal, call us to stand for prayer. Give us rest through it.
-  de: Bilal, ruf zum Gebet. Lass uns darin Ruhe finden.
+  de: Bilal, ruf zum Gebet. Verschaffe uns damit Ruhe.
 
 - source: abudawud:5088
   moods: [fear, anxiety]

@@ -5,7 +5,7 @@
   ar: الْمُسْلِمُ مَنْ سَلِمَ الْمُسْلِمُونَ مِنْ لِسَانِهِ وَيَدِهِ
   tr: Müslüman, dilinden ve elinden Müslümanların güvende olduğu kimsedir.
   en: A Muslim is one from whose tongue and hand other Muslims are safe.
-  de: Ein Muslim ist, vor dessen Zunge und Hand die Muslime sicher sind.
+  de: Ein Muslim ist der, vor dessen Zunge und Hand die Muslime sicher sind.
 
 - source: bukhari:38
   moods: []
@@ -17,7 +17,7 @@
 - source: bukhari:39
   moods: [weariness]
   ar: إِنَّ الدِّينَ يُسْرٌ، وَلَنْ يُشَادَّ الدِّينَ أَحَدٌ إِلَّا غَلَبَهُ، فَسَدِّدُوا وَقَارِبُوا وَأَبْشِرُوا، وَاسْتَعِينُوا بِالْغَدْوَةِ وَالرَّوْحَةِ وَشَيْءٍ مِنَ الدُّلْجَةِ
-  tr: Din kolaylıktır. Kim dini kendine zorlaştırırsa ona yenik düşer. Öyleyse orta yolu tutun, elinizden geleni yapın ve sevinin. Sabahın, akşamüstünün ve biraz da gecenin vaktinden destek alın.
+  tr: Din kolaylıktır. Kim dini kendine zorlaştırırsa ona yenik düşer. Öyleyse doğruyu hedefleyin, elinizden geldiğince ona yaklaşın ve sevinin. Sabahın, akşamüstünün ve biraz da gecenin vaktinden destek alın.
   en: The religion is ease. Whoever makes it hard on themselves is overcome by it. So aim for what is right, come as close as you can, and take heart. Draw help from the morning, the afternoon and a little of the night.
   de: Die Religion ist leicht. Wer sie sich schwer macht, den überwältigt sie. So strebt das Rechte an, kommt ihm nahe und seid guten Mutes. Nehmt den Morgen, den Nachmittag und ein wenig von der Nacht zu Hilfe.
 
@@ -26,7 +26,7 @@
   ar: إِذَا نَعَسَ أَحَدُكُمْ وَهُوَ يُصَلِّي فَلْيَرْقُدْ حَتَّى يَذْهَبَ عَنْهُ النَّوْمُ
   tr: Birinizin namaz kılarken uykusu gelirse uykusu geçinceye kadar yatıp uyusun.
   en: If one of you grows drowsy while praying, let them sleep until the drowsiness has passed.
-  de: Wird einer von euch beim Beten schläfrig, soll er sich hinlegen, bis die Müdigkeit vergangen ist.
+  de: Wird einer von euch beim Beten schläfrig, soll er schlafen, bis die Müdigkeit vergangen ist.
 
 - source: bukhari:481
   moods: [loneliness]
@@ -148,7 +148,7 @@
   ar: مَا ظَنُّكَ يَا أَبَا بَكْرٍ بِاثْنَيْنِ اللَّهُ ثَالِثُهُمَا
   tr: Ey Ebu Bekir! Üçüncüleri Allah olan iki kişi hakkında ne düşünürsün?
   en: What do you think, Abu Bakr, of two who have Allah with them as their third?
-  de: Was denkst du, Abu Bakr, von zweien, bei denen Allah der Dritte ist?
+  de: Was denkst du, Abu Bakr, von zweien, deren Dritter Allah ist?
 
 - source: bukhari:5009
   moods: [fear]
@@ -163,7 +163,7 @@
   ar: صُمْ وَأَفْطِرْ، وَقُمْ وَنَمْ، فَإِنَّ لِجَسَدِكَ عَلَيْكَ حَقًّا، وَإِنَّ لِعَيْنِكَ عَلَيْكَ حَقًّا، وَإِنَّ لِزَوْجِكَ عَلَيْكَ حَقًّا
   tr: Bazen (nafile) oruç tut, bazen tutma. Gece hem namaz kıl hem uyu. Çünkü bedeninin sende hakkı var, gözünün sende hakkı var, eşinin sende hakkı var.
   en: Fast [voluntarily] on some days and not on others; pray at night, and also sleep. For your body has a right over you, your eyes have a right over you, and your spouse has a right over you.
-  de: Faste (freiwillig) an manchen Tagen und an anderen nicht; bete nachts, aber schlafe auch. Denn dein Körper hat ein Recht auf dich, deine Augen haben ein Recht auf dich, und dein Ehepartner hat ein Recht auf dich.
+  de: Faste (freiwillig) an manchen Tagen und an anderen nicht; bete nachts, aber schlafe auch. Denn dein Körper hat dir gegenüber ein Recht, deine Augen haben dir gegenüber ein Recht, und dein Ehepartner hat dir gegenüber ein Recht.
 
 - source: bukhari:5269
   moods: [anxiety, regret]
@@ -176,7 +176,7 @@
 - source: bukhari:5641
   moods: [sadness, weariness, anxiety]
   ar: مَا يُصِيبُ الْمُسْلِمَ مِنْ نَصَبٍ وَلَا وَصَبٍ وَلَا هَمٍّ وَلَا حُزْنٍ وَلَا أَذًى وَلَا غَمٍّ حَتَّى الشَّوْكَةِ يُشَاكُهَا، إِلَّا كَفَّرَ اللَّهُ بِهَا مِنْ خَطَايَاهُ
-  tr: Müslümanın başına gelen her yorgunluk, hastalık, kaygı, üzüntü, eziyet ve keder, hatta ona batan bir diken sebebiyle Allah mutlaka günahlarından bir kısmını bağışlar.
+  tr: Müslümanın başına gelen her yorgunluk, hastalık, kaygı, üzüntü, eziyet ve keder, hatta ona batan bir diken sebebiyle Allah mutlaka onun günahlarından bir kısmını bağışlar.
   en: No fatigue, illness, worry, sorrow, hurt or distress befalls a Muslim, not even the prick of a thorn, without Allah wiping away some of their sins through it.
   de: Keine Erschöpfung, Krankheit, Sorge, Trauer, Kränkung oder Not trifft einen Muslim, nicht einmal der Stich eines Dorns, ohne dass Allah ihm dafür etwas von seinen Sünden tilgt.
 
@@ -192,7 +192,7 @@
   moods: [sadness, patience]
   premium: true
   ar: مَا مِنْ مُسْلِمٍ يُصِيبُهُ أَذًى شَوْكَةٌ فَمَا فَوْقَهَا، إِلَّا كَفَّرَ اللَّهُ بِهَا سَيِّئَاتِهِ، كَمَا تَحُطُّ الشَّجَرَةُ وَرَقَهَا
-  tr: Bir Müslümana, bir diken veya daha fazlası kadar bir sıkıntı dokunursa Allah bununla onun günahlarını, ağacın yapraklarını döktüğü gibi döker.
+  tr: Bir Müslümana, ister bir diken ister daha büyüğü olsun, bir sıkıntı dokunursa Allah bununla onun günahlarını, ağacın yapraklarını döktüğü gibi döker.
   en: Whenever harm touches a Muslim, be it a thorn or something greater, Allah lets their sins fall away through it, as a tree sheds its leaves.
   de: Wann immer einen Muslim ein Leid trifft, sei es ein Dorn oder mehr, lässt Allah dafür seine Sünden abfallen, wie ein Baum seine Blätter abwirft.
 
@@ -209,7 +209,7 @@
   ar: يَا أَيُّهَا النَّاسُ خُذُوا مِنَ الْأَعْمَالِ مَا تُطِيقُونَ، فَإِنَّ اللَّهَ لَا يَمَلُّ حَتَّى تَمَلُّوا، وَإِنَّ أَحَبَّ الْأَعْمَالِ إِلَى اللَّهِ مَا دَامَ وَإِنْ قَلَّ
   tr: Ey insanlar! Gücünüzün yettiği kadar amel edin. Çünkü siz usanmadıkça Allah usanmaz. Allah’ın en sevdiği amel, az da olsa devamlı olandır.
   en: O people, take on only the deeds you can manage, for Allah does not tire before you do. The deeds Allah loves most are those that continue, even if they are small.
-  de: Ihr Menschen, nehmt euch nur so viel vor, wie ihr tragen könnt, denn Allah wird nicht überdrüssig, ehe ihr es werdet. Die liebsten Taten sind Allah die beständigen, auch wenn sie klein sind.
+  de: Ihr Menschen, nehmt euch nur so viel vor, wie ihr tragen könnt, denn Allah wird nicht überdrüssig, ehe ihr es werdet. Am liebsten sind Allah die beständigen Taten, auch wenn sie klein sind.
 
 - source: bukhari:5991
   moods: [anger]

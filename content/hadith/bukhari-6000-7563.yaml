@@ -26,8 +26,8 @@
   moods: [anger]
   ar: لَا تَبَاغَضُوا، وَلَا تَحَاسَدُوا، وَلَا تَدَابَرُوا، وَكُونُوا عِبَادَ اللَّهِ إِخْوَانًا
   tr: Birbirinize kin tutmayın, haset etmeyin, sırt çevirmeyin. Ey Allah’ın kulları, kardeş olun!
-  en: Do not hate one another, envy one another or turn your backs on one another. Servants of Allah, be as brothers and sisters.
-  de: Hasst einander nicht, beneidet einander nicht und kehrt einander nicht den Rücken. Seid Geschwister, ihr Diener Allahs.
+  en: Do not hate one another, envy one another or turn your backs on one another. Servants of Allah, be brothers.
+  de: Hasst einander nicht, beneidet einander nicht und kehrt einander nicht den Rücken. Seid Brüder, ihr Diener Allahs.
 
 - source: bukhari:6077
   moods: [anger]
@@ -118,7 +118,7 @@
 - source: bukhari:6412
   moods: [gratitude]
   ar: نِعْمَتَانِ مَغْبُونٌ فِيهِمَا كَثِيرٌ مِنَ النَّاسِ، الصِّحَّةُ وَالْفَرَاغُ
-  tr: 'İki nimet vardır ki insanların çoğu onların kıymetini bilmeyip aldanır: sağlık ve boş vakit.'
+  tr: 'İki nimet vardır ki birçok insan onların kıymetini bilmeyip aldanır: sağlık ve boş vakit.'
   en: 'There are two blessings that many people lose out on: health and free time.'
   de: 'Zwei Gaben gibt es, um deren Wert sich viele Menschen bringen: Gesundheit und freie Zeit.'
 
@@ -127,7 +127,7 @@
   ar: يَقُولُ اللَّهُ تَعَالَى مَا لِعَبْدِي الْمُؤْمِنِ عِنْدِي جَزَاءٌ، إِذَا قَبَضْتُ صَفِيَّهُ مِنْ أَهْلِ الدُّنْيَا، ثُمَّ احْتَسَبَهُ إِلَّا الْجَنَّةُ
   tr: 'Yüce Allah şöyle buyurur: “Dünyada çok sevdiği birini aldığımda sabredip ecrini benden bekleyen mümin kulumun katımdaki karşılığı ancak cennettir.”'
   en: 'Allah the Exalted says: “When I take someone dearly loved in this world from My believing servant, who then bears it in hope of My reward, I have no reward for them but Paradise.”'
-  de: 'Allah, der Erhabene, sagt: „Nehme Ich Meinem gläubigen Diener einen innig geliebten Menschen und trägt er es in der Hoffnung auf Meinen Lohn, so habe Ich für ihn keinen anderen Lohn als das Paradies.“'
+  de: 'Allah, der Erhabene, sagt: „Nehme Ich Meinem gläubigen Diener einen innig geliebten Menschen aus dieser Welt und trägt er es in der Hoffnung auf Meinen Lohn, so habe Ich für ihn keinen anderen Lohn als das Paradies.“'
 
 - source: bukhari:6446
   moods: [gratitude, peace]
@@ -155,8 +155,8 @@
   premium: true
   ar: فَمَنْ هَمَّ بِحَسَنَةٍ فَلَمْ يَعْمَلْهَا كَتَبَهَا اللَّهُ لَهُ عِنْدَهُ حَسَنَةً كَامِلَةً، فَإِنْ هُوَ هَمَّ بِهَا فَعَمِلَهَا كَتَبَهَا اللَّهُ لَهُ عِنْدَهُ عَشْرَ حَسَنَاتٍ إِلَى سَبْعِمِائَةِ ضِعْفٍ إِلَى أَضْعَافٍ كَثِيرَةٍ
   tr: Kim bir iyilik yapmaya niyet eder de yapmazsa Allah bunu katında tam bir iyilik olarak yazar. Niyet edip yaparsa on iyilikten yedi yüz katına, hatta kat kat fazlasına kadar yazar.
-  en: Whoever intends a good deed but does not do it, Allah records it for them as a complete good deed. If they intend it and do it, Allah records it as ten good deeds, up to seven hundred times over, and many times more.
-  de: Wer eine gute Tat vorhat und sie nicht ausführt, dem schreibt Allah sie als volle gute Tat gut. Hat er sie vor und führt sie aus, so schreibt Allah sie ihm zehnfach gut, bis zum Siebenhundertfachen und noch weit darüber hinaus.
+  en: Whoever intends a good deed but does not do it, Allah records it with Him as a complete good deed for them. If they intend it and do it, Allah records it with Him as ten good deeds, up to seven hundred times over, and many times more.
+  de: Wer eine gute Tat vorhat und sie nicht ausführt, dem schreibt Allah sie bei sich als volle gute Tat an. Hat er sie vor und führt sie aus, so schreibt Allah sie ihm zehnfach gut, bis zum Siebenhundertfachen und noch weit darüber hinaus.
 
 - source: bukhari:6502
   moods: [fear]
@@ -164,7 +164,7 @@
   ar: وَمَا يَزَالُ عَبْدِي يَتَقَرَّبُ إِلَيَّ بِالنَّوَافِلِ حَتَّى أُحِبَّهُ، فَإِذَا أَحْبَبْتُهُ كُنْتُ سَمْعَهُ الَّذِي يَسْمَعُ بِهِ، وَبَصَرَهُ الَّذِي يُبْصِرُ بِهِ، وَيَدَهُ الَّتِي يَبْطُشُ بِهَا وَرِجْلَهُ الَّتِي يَمْشِي بِهَا، وَإِنْ سَأَلَنِي لَأُعْطِيَنَّهُ، وَلَئِنِ اسْتَعَاذَنِي لَأُعِيذَنَّهُ
   tr: (Allah şöyle buyurur:) “Kulum nafile ibadetlerle bana yaklaşmaya devam eder, sonunda onu severim. Onu sevince de işiten kulağı, gören gözü, tutan eli, yürüyen ayağı olurum. Benden isterse ona mutlaka veririm; bana sığınırsa onu mutlaka korurum.”
   en: '[Allah says:] “My servant keeps drawing near to Me through voluntary worship until I love him. When I love him, I am the hearing he hears with, the sight he sees with, the hand he grasps with and the foot he walks with. If he asks of Me, I will surely give; if he seeks My refuge, I will surely protect him.”'
-  de: (Allah sagt:) „Mein Diener nähert sich Mir durch freiwillige Taten, bis Ich ihn liebe. Liebe Ich ihn, so bin Ich sein Gehör, mit dem er hört, sein Blick, mit dem er sieht, seine Hand, mit der er greift, und sein Fuß, mit dem er geht. Bittet er Mich, gebe Ich ihm gewiss; sucht er bei Mir Zuflucht, schütze Ich ihn gewiss.“
+  de: (Allah sagt:) „Mein Diener nähert sich Mir immer weiter durch freiwillige Taten, bis Ich ihn liebe. Liebe Ich ihn, so bin Ich sein Gehör, mit dem er hört, sein Blick, mit dem er sieht, seine Hand, mit der er greift, und sein Fuß, mit dem er geht. Bittet er Mich, gebe Ich ihm gewiss; sucht er bei Mir Zuflucht, schütze Ich ihn gewiss.“
 
 - source: bukhari:6512
   moods: [grief]
@@ -177,7 +177,7 @@
   moods: [fear]
   premium: true
   ar: إِذَا رَأَى أَحَدُكُمْ رُؤْيَا يُحِبُّهَا فَإِنَّمَا هِيَ مِنَ اللَّهِ، فَلْيَحْمَدِ اللَّهَ عَلَيْهَا، وَلْيُحَدِّثْ بِهَا، وَإِذَا رَأَى غَيْرَ ذَلِكَ مِمَّا يَكْرَهُ، فَإِنَّمَا هِيَ مِنَ الشَّيْطَانِ، فَلْيَسْتَعِذْ مِنْ شَرِّهَا، وَلَا يَذْكُرْهَا لِأَحَدٍ، فَإِنَّهَا لَا تَضُرُّهُ
-  tr: Biriniz hoşuna giden bir rüya görürse o Allah’tandır; bunun için Allah’a hamdetsin ve onu anlatsın. Hoşlanmadığı bir rüya görürse o şeytandandır; şerrinden Allah’a sığınsın ve onu kimseye anlatmasın. O rüya ona zarar vermez.
+  tr: Biriniz hoşuna giden bir rüya görürse o Allah’tandır; bunun için Allah’a hamdetsin ve onu anlatsın. Hoşlanmadığı bir rüya görürse o şeytandandır; şerrinden (Allah’a) sığınsın ve onu kimseye anlatmasın. O rüya ona zarar vermez.
   en: If you have a dream you love, it is from Allah, so praise Allah for it and tell of it. If you have one you dislike, it is from Satan, so seek refuge from its evil and mention it to no one. It will not harm you.
   de: Hat einer von euch einen Traum, der ihm gefällt, so ist er von Allah; er soll Allah dafür loben und davon erzählen. Hat er einen, der ihm missfällt, so ist er vom Satan; er soll vor dessen Übel Zuflucht suchen und ihn niemandem erzählen. Der Traum wird ihm nicht schaden.
 

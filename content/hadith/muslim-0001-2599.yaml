@@ -1,6 +1,6 @@
 # The tr, en and de renderings are model-translated.
 - source: muslim:17c
-  moods: [anger, patience]
+  moods: [patience]
   ar: إِنَّ فِيكَ خَصْلَتَيْنِ يُحِبُّهُمَا اللَّهُ الْحِلْمُ وَالْأَنَاةُ
   tr: 'Sende Allah’ın sevdiği iki özellik var: yumuşak huyluluk ve acele etmemek.'
   en: 'You have two qualities that Allah loves: forbearance and unhurried calm.'
@@ -30,9 +30,9 @@
 - source: muslim:482
   moods: [loneliness, peace, sadness]
   ar: أَقْرَبُ مَا يَكُونُ الْعَبْدُ مِنْ رَبِّهِ وَهُوَ سَاجِدٌ فَأَكْثِرُوا الدُّعَاءَ
-  tr: Kulun Rabbine en yakın olduğu an secde anıdır. Öyleyse secdede çokça dua edin.
-  en: A servant is nearest to their Lord while in prostration, so call on Him often there.
-  de: Am nächsten ist der Diener seinem Herrn, wenn er sich niederwirft. So sprecht dabei viele Bittgebete.
+  tr: Kulun Rabbine en yakın olduğu an secde anıdır. Öyleyse (secdede) çokça dua edin.
+  en: A servant is nearest to their Lord while in prostration, so call on Him often [there].
+  de: Am nächsten ist der Diener seinem Herrn, wenn er sich niederwirft. So sprecht (dabei) viele Bittgebete.
 
 - source: muslim:591
   moods: [peace]
@@ -53,7 +53,7 @@
   moods: [grief]
   ar: مَا مِنْ عَبْدٍ تُصِيبُهُ مُصِيبَةٌ فَيَقُولُ إِنَّا لِلَّهِ وَإِنَّا إِلَيْهِ رَاجِعُونَ اللَّهُمَّ أْجُرْنِي فِي مُصِيبَتِي وَأَخْلِفْ لِي خَيْرًا مِنْهَا إِلَّا أَجَرَهُ اللَّهُ فِي مُصِيبَتِهِ وَأَخْلَفَ لَهُ خَيْرًا مِنْهَا
   tr: Başına bir musibet gelen kul, “Biz Allah’a aitiz ve O’na döneceğiz. Allah’ım! Bu musibetimde bana ecir ver ve ardından bana daha hayırlısını nasip et” derse Allah ona mutlaka ecrini verir ve ardından daha hayırlısını nasip eder.
-  en: Whenever a servant suffers a loss and says, “We belong to Allah and to Him we return. O Allah, reward me in my loss and give me something better after it,” Allah rewards them in their loss and gives them something better after it.
+  en: Whenever a servant suffers an affliction and says, “We belong to Allah and to Him we return. O Allah, reward me in my affliction and give me something better after it,” Allah rewards them in their affliction and gives them something better after it.
   de: 'Wann immer einen Diener ein Unglück trifft und er sagt: „Wir gehören Allah, und zu Ihm kehren wir zurück. O Allah, belohne mich in meinem Unglück und lass mir Besseres darauf folgen“, belohnt Allah ihn in seinem Unglück und lässt ihm Besseres darauf folgen.'
 
 - source: muslim:919
@@ -75,15 +75,15 @@
   moods: [grief]
   ar: اللَّهُمَّ اغْفِرْ لَهُ وَارْحَمْهُ وَعَافِهِ وَاعْفُ عَنْهُ وَأَكْرِمْ نُزُلَهُ وَوَسِّعْ مُدْخَلَهُ وَاغْسِلْهُ بِالْمَاءِ وَالثَّلْجِ وَالْبَرَدِ وَنَقِّهِ مِنَ الْخَطَايَا كَمَا نَقَّيْتَ الثَّوْبَ الْأَبْيَضَ مِنَ الدَّنَسِ
   tr: Allah’ım! Onu bağışla, ona merhamet et, esenlik ver ve onu affet. Onu ikramla ağırla, gireceği yeri genişlet. Onu suyla, karla ve doluyla yıka; beyaz elbiseyi kirden arındırdığın gibi günahlarından arındır.
-  en: O Allah, forgive him and have mercy on him, keep him safe and pardon him. Receive him with honor and make his resting place wide. Wash him with water, snow and hail, and cleanse him of sins as You cleanse a white garment of dirt.
-  de: O Allah, vergib ihm und erbarme Dich seiner, bewahre ihn und verzeih ihm. Nimm ihn ehrenvoll auf und mach ihm seine Ruhestätte weit. Wasche ihn mit Wasser, Schnee und Hagel und reinige ihn von den Sünden, wie Du ein weißes Gewand vom Schmutz reinigst.
+  en: O Allah, forgive him and have mercy on him, keep him safe and pardon him. Receive him with honor and make his entrance wide. Wash him with water, snow and hail, and cleanse him of sins as You cleanse a white garment of dirt.
+  de: O Allah, vergib ihm und erbarme Dich seiner, bewahre ihn und verzeih ihm. Nimm ihn ehrenvoll auf und mach ihm seinen Eingang weit. Wasche ihn mit Wasser, Schnee und Hagel und reinige ihn von den Sünden, wie Du ein weißes Gewand vom Schmutz reinigst.
 
 - source: muslim:975
   moods: [grief]
   ar: السَّلَامُ عَلَيْكُمْ أَهْلَ الدِّيَارِ مِنَ الْمُؤْمِنِينَ وَالْمُسْلِمِينَ وَإِنَّا إِنْ شَاءَ اللَّهُ لَلَاحِقُونَ أَسْأَلُ اللَّهَ لَنَا وَلَكُمُ الْعَافِيَةَ
   tr: Selam size, ey bu diyarın (kabirlerin) mümin ve Müslüman sakinleri! Allah dilerse biz de size katılacağız. Allah’tan bize de size de afiyet dilerim.
-  en: Peace be upon you, believers and Muslims who dwell in these resting places. We will join you, if Allah wills. I ask Allah for well-being for us and for you.
-  de: Friede sei mit euch, ihr Gläubigen und Muslime in diesen Ruhestätten. Wir werden euch folgen, so Allah will. Ich bitte Allah um Wohlergehen für uns und für euch.
+  en: Peace be upon you, believers and Muslims of these dwellings [the graves]. We will join you, if Allah wills. I ask Allah for well-being for us and for you.
+  de: Friede sei mit euch, ihr Gläubigen und Muslime in diesen Wohnstätten (den Gräbern). Wir werden euch folgen, so Allah will. Ich bitte Allah um Wohlergehen für uns und für euch.
 
 - source: muslim:1054
   moods: [peace, gratitude]
@@ -96,9 +96,9 @@
   moods: [anger]
   premium: true
   ar: لَا يَفْرَكْ مُؤْمِنٌ مُؤْمِنَةً إِنْ كَرِهَ مِنْهَا خُلُقًا رَضِيَ مِنْهَا آخَرَ
-  tr: Mümin bir erkek, mümin eşine kin tutmasın. Onun bir huyundan hoşlanmasa da başka bir huyundan memnun olur.
-  en: A believing man should not resent his believing wife. If he dislikes one of her traits, he will be pleased with another.
-  de: Ein gläubiger Mann soll seiner gläubigen Frau nicht grollen. Missfällt ihm eine ihrer Eigenschaften, so gefällt ihm eine andere.
+  tr: Mümin bir erkek, mümin bir kadına (eşine) kin tutmasın. Onun bir huyundan hoşlanmasa da başka bir huyundan memnun olur.
+  en: A believing man should not resent a believing woman [his wife]. If he dislikes one of her traits, he will be pleased with another.
+  de: Ein gläubiger Mann soll einer gläubigen Frau (seiner Ehefrau) nicht grollen. Missfällt ihm eine ihrer Eigenschaften, so gefällt ihm eine andere.
 
 - source: muslim:1631
   moods: [grief]

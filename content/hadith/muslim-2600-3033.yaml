@@ -41,21 +41,21 @@
   ar: الْحَمْدُ لِلَّهِ الَّذِي أَطْعَمَنَا وَسَقَانَا وَكَفَانَا وَآوَانَا فَكَمْ مِمَّنْ لَا كَافِيَ لَهُ وَلَا مُئْوِيَ
   tr: Bizi yediren, içiren, ihtiyaçlarımızı gideren ve barındıran Allah’a hamdolsun. İhtiyacını giderecek ve kendisini barındıracak kimsesi olmayan niceleri var!
   en: Praise be to Allah, who has given us food and drink, met our needs and sheltered us. How many have no one to meet their needs or shelter them!
-  de: Lob sei Allah, der uns zu essen und zu trinken gibt, uns versorgt und uns Obdach schenkt. Wie viele haben niemanden, der sie versorgt und ihnen Obdach gibt!
+  de: Lob sei Allah, der uns zu essen und zu trinken gegeben, uns versorgt und uns Obdach geschenkt hat. Wie viele haben niemanden, der sie versorgt und ihnen Obdach gibt!
 
 - source: muslim:2727a
   moods: [weariness]
   ar: أَلَا أُعَلِّمُكُمَا خَيْرًا مِمَّا سَأَلْتُمَا إِذَا أَخَذْتُمَا مَضَاجِعَكُمَا أَنْ تُكَبِّرَا اللَّهَ أَرْبَعًا وَثَلَاثِينَ وَتُسَبِّحَاهُ ثَلَاثًا وَثَلَاثِينَ وَتَحْمَدَاهُ ثَلَاثًا وَثَلَاثِينَ فَهُوَ خَيْرٌ لَكُمَا مِنْ خَادِمٍ
   tr: İkinize, istediğinizden daha hayırlısını öğreteyim mi? Yatağınıza girdiğinizde otuz dört kere “Allahu ekber”, otuz üç kere “Sübhanallah”, otuz üç kere “Elhamdülillah” deyin. Bu, sizin için bir hizmetçiden daha hayırlıdır.
   en: Shall I teach you both something better than what you asked for? When you go to bed, say “Allahu akbar” thirty-four times, “Subhanallah” thirty-three times and “Alhamdulillah” thirty-three times. That is better for you than a servant.
-  de: Soll ich euch beide etwas Besseres lehren als das, worum ihr gebeten habt? Wenn ihr zu Bett geht, sagt vierunddreißigmal „Allahu akbar“, dreiunddreißigmal „Subhanallah“ und dreiunddreißigmal „Alhamdulillah“. Das ist besser für euch als ein Diener.
+  de: Soll ich euch beide etwas Besseres lehren als das, worum ihr gebeten habt? Wenn ihr zu Bett geht, sagt vierunddreißigmal „Allahu akbar“, dreiunddreißigmal „Subhanallah“ und dreiunddreißigmal „Alhamdulillah“. Das ist besser für euch als ein Dienstbote.
 
 - source: muslim:2732a
   moods: [loneliness]
   ar: مَا مِنْ عَبْدٍ مُسْلِمٍ يَدْعُو لِأَخِيهِ بِظَهْرِ الْغَيْبِ إِلَّا قَالَ الْمَلَكُ وَلَكَ بِمِثْلٍ
   tr: Müslüman bir kul, yanında olmayan kardeşi için dua ederse melek mutlaka, “Aynısı sana da olsun” der.
-  en: Whenever a Muslim prays for a brother or sister who is not there, the angel says, “And the same for you.”
-  de: 'Wann immer ein Muslim für einen Bruder oder eine Schwester in deren Abwesenheit betet, sagt der Engel: „Und für dich das Gleiche.“'
+  en: Whenever a Muslim servant prays for his brother in his absence, the angel says, “And the same for you.”
+  de: 'Wann immer ein muslimischer Diener für seinen Bruder in dessen Abwesenheit betet, sagt der Engel: „Und für dich das Gleiche.“'
 
 - source: muslim:2734a
   moods: [gratitude]
@@ -90,7 +90,7 @@
 - source: muslim:2759a
   moods: [regret, hope]
   ar: إِنَّ اللَّهَ عَزَّ وَجَلَّ يَبْسُطُ يَدَهُ بِاللَّيْلِ لِيَتُوبَ مُسِيءُ النَّهَارِ وَيَبْسُطُ يَدَهُ بِالنَّهَارِ لِيَتُوبَ مُسِيءُ اللَّيْلِ حَتَّى تَطْلُعَ الشَّمْسُ مِنْ مَغْرِبِهَا
-  tr: Yüce Allah, gündüz günah işleyen tövbe etsin diye gece, gece günah işleyen tövbe etsin diye de gündüz elini açar. Bu, güneş batıdan doğuncaya kadar sürer.
+  tr: Yüce Allah, gündüz günah işleyen tövbe etsin diye geceleyin elini açar; gece günah işleyen tövbe etsin diye de gündüz elini açar. Bu, güneş batıdan doğuncaya kadar sürer.
   en: Allah, the Mighty and Majestic, holds out His hand by night so that whoever did wrong by day may repent, and by day so that whoever did wrong by night may repent, until the sun rises from the west.
   de: Allah, der Mächtige und Erhabene, streckt nachts Seine Hand aus, damit umkehrt, wer am Tag gefehlt hat, und am Tag, damit umkehrt, wer nachts gefehlt hat, bis die Sonne im Westen aufgeht.
 

@@ -11,7 +11,7 @@
   ar: الرَّاحِمُونَ يَرْحَمُهُمُ الرَّحْمَنُ ارْحَمُوا مَنْ فِي الْأَرْضِ يَرْحَمْكُمْ مَنْ فِي السَّمَاءِ
   tr: Merhamet edenlere Rahmân da merhamet eder. Yerdekilere merhamet edin ki gökteki de size merhamet etsin.
   en: The Most Merciful has mercy on the merciful. Be merciful to those on earth, and the One in heaven will be merciful to you.
-  de: Der Allerbarmer erbarmt sich der Barmherzigen. Seid barmherzig zu denen auf der Erde, so ist Der im Himmel barmherzig zu euch.
+  de: Der Allerbarmer erbarmt sich der Barmherzigen. Seid barmherzig zu denen auf der Erde, so ist Er, der im Himmel ist, barmherzig zu euch.
 
 - source: tirmidhi:1987
   moods: [regret]
@@ -23,9 +23,9 @@
 - source: tirmidhi:2346
   moods: [gratitude, peace]
   ar: مَنْ أَصْبَحَ مِنْكُمْ آمِنًا فِي سِرْبِهِ مُعَافًى فِي جَسَدِهِ عِنْدَهُ قُوتُ يَوْمِهِ فَكَأَنَّمَا حِيزَتْ لَهُ الدُّنْيَا
-  tr: Sizden kim evinde güven içinde, bedeni sağlıklı ve günlük yiyeceği yanında olarak sabaha çıkarsa bütün dünya ona verilmiş gibidir.
-  en: Whoever of you wakes up safe at home, healthy in body and with food for the day, it is as if the whole world had been given to them.
-  de: Wer von euch am Morgen sicher in seinem Zuhause erwacht, gesund ist und Nahrung für den Tag hat, dem ist es, als wäre ihm die ganze Welt gegeben.
+  tr: Sizden kim evinde güven içinde, bedeni sağlıklı ve günlük yiyeceği yanında olarak sabaha çıkarsa dünya ona verilmiş gibidir.
+  en: Whoever of you wakes up safe at home, healthy in body and with food for the day, it is as if the world had been given to them.
+  de: Wer von euch am Morgen sicher in seinem Zuhause erwacht, gesund ist und Nahrung für den Tag hat, für den ist es, als wäre ihm die Welt gegeben.
 
 - source: tirmidhi:2377
   moods: [peace]
@@ -56,7 +56,7 @@
   ar: احْفَظِ اللَّهَ يَحْفَظْكَ احْفَظِ اللَّهَ تَجِدْهُ تُجَاهَكَ إِذَا سَأَلْتَ فَاسْأَلِ اللَّهَ وَإِذَا اسْتَعَنْتَ فَاسْتَعِنْ بِاللَّهِ وَاعْلَمْ أَنَّ الْأُمَّةَ لَوِ اجْتَمَعَتْ عَلَى أَنْ يَنْفَعُوكَ بِشَيْءٍ لَمْ يَنْفَعُوكَ إِلَّا بِشَيْءٍ قَدْ كَتَبَهُ اللَّهُ لَكَ وَلَوِ اجْتَمَعُوا عَلَى أَنْ يَضُرُّوكَ بِشَيْءٍ لَمْ يَضُرُّوكَ إِلَّا بِشَيْءٍ قَدْ كَتَبَهُ اللَّهُ عَلَيْكَ رُفِعَتِ الْأَقْلَامُ وَجَفَّتِ الصُّحُفُ
   tr: Allah’ı gözet ki O da seni korusun. Allah’ı gözet ki O’nu karşında bulasın. İsteyeceğin zaman Allah’tan iste, yardım dileyeceğin zaman Allah’tan dile. Bil ki bütün insanlar sana fayda vermek için toplansa ancak Allah’ın senin için yazdığı kadar fayda verebilir. Sana zarar vermek için toplansalar ancak Allah’ın senin hakkında yazdığı kadar zarar verebilirler. Kalemler kaldırılmış, sayfalar kurumuştur.
   en: Be mindful of Allah and He will protect you. Be mindful of Allah and you will find Him before you. When you ask, ask Allah; when you seek help, seek it from Allah. Know that if all people gathered to benefit you, they could do so only with what Allah has written for you. And if they gathered to harm you, they could do so only with what Allah has written for you. The pens have been lifted and the pages have dried.
-  de: 'Achte auf Allah, so behütet Er dich. Achte auf Allah, so findest du Ihn vor dir. Wenn du bittest, bitte Allah; wenn du Hilfe suchst, suche sie bei Allah. Wisse: Kämen alle Menschen zusammen, um dir zu nützen, könnten sie es nur mit dem, was Allah für dich geschrieben hat. Und kämen sie zusammen, um dir zu schaden, könnten sie es nur mit dem, was Allah dir bestimmt hat. Die Stifte sind erhoben, die Blätter getrocknet.'
+  de: 'Achte auf Allah, so behütet Er dich. Achte auf Allah, so findest du Ihn vor dir. Wenn du bittest, bitte Allah; wenn du Hilfe suchst, suche sie bei Allah. Wisse: Kämen alle Menschen zusammen, um dir zu nützen, könnten sie es nur mit dem, was Allah für dich geschrieben hat. Und kämen sie zusammen, um dir zu schaden, könnten sie es nur mit dem, was Allah dir bestimmt hat. Die Schreibfedern sind abgesetzt, die Blätter getrocknet.'
 
 - source: tirmidhi:2518
   moods: [peace]
@@ -78,9 +78,9 @@
   moods: [sadness, hope, fear]
   premium: true
   ar: دَعْوَةُ ذِي النُّونِ إِذْ دَعَا وَهُوَ فِي بَطْنِ الْحُوتِ لَا إِلَهَ إِلَّا أَنْتَ سُبْحَانَكَ إِنِّي كُنْتُ مِنَ الظَّالِمِينَ، فَإِنَّهُ لَمْ يَدْعُ بِهَا رَجُلٌ مُسْلِمٌ فِي شَيْءٍ قَطُّ إِلَّا اسْتَجَابَ اللَّهُ لَهُ
-  tr: 'Yunus’un balığın karnındayken yaptığı dua şudur: “Senden başka ilah yoktur. Seni tesbih ederim. Ben gerçekten kendine yazık edenlerden oldum.” Bir Müslüman hangi konuda bu duayı ederse Allah ona mutlaka karşılık verir.'
-  en: 'The prayer of Jonah in the belly of the fish was: “There is no god but You. Glory be to You. I have been among the wrongdoers.” No Muslim ever prays with it, about anything, without Allah answering.'
-  de: 'Das Bittgebet von Yunus im Bauch des Fisches war: „Es gibt keinen Gott außer Dir. Preis sei Dir. Ich gehörte zu denen, die Unrecht taten.“ Nie bittet ein Muslim damit um etwas, ohne dass Allah ihn erhört.'
+  tr: 'Zünnûn’un (Yunus’un) balığın karnındayken yaptığı dua şudur: “Senden başka ilah yoktur. Seni tesbih ederim. Ben gerçekten zalimlerden oldum.” Bir Müslüman hangi konuda bu duayı ederse Allah ona mutlaka karşılık verir.'
+  en: 'The prayer of Dhun-Nun [Jonah] in the belly of the fish was: “There is no god but You. Glory be to You. I have been among the wrongdoers.” No Muslim ever prays with it, about anything, without Allah answering.'
+  de: 'Das Bittgebet von Dhu n-Nun (Yunus) im Bauch des Fisches war: „Es gibt keinen Gott außer Dir. Preis sei Dir. Ich gehörte zu denen, die Unrecht taten.“ Nie bittet ein Muslim damit um etwas, ohne dass Allah ihn erhört.'
 
 - source: tirmidhi:3524
   moods: [anxiety, fear, weariness]

@@ -16,7 +16,7 @@ days:
       de: Fang an zu zählen
     reflection:
       tr: |-
-        Sular kesilince musluğu, dişimiz ağrıyınca ağrısız geçen günleri hatırlarız. Yolunda giden şeylerin sesi çıkmaz; bu yüzden aklımız çoğu zaman eksik olanın peşindedir. Oysa bu sabah sen daha gözünü açmadan kalbin binlerce kez attı, bir fırında ekmek pişti, gece kendiliğinden sabaha döndü. Hiçbiri için ricada bulunman gerekmedi.
+        Sular kesilince musluğu, dişimiz ağrıyınca ağrısız geçen günleri hatırlarız. Yolunda giden şeylerin sesi çıkmaz; bu yüzden aklımız çoğu zaman eksik olanın peşindedir. Oysa bu sabah sen daha gözünü açmadan kalbin binlerce kez attı, bir fırında ekmek pişti, gece sabaha döndü. Hiçbiri için ricada bulunman gerekmedi.
 
         Ayet, saymakla bitiremeyeceğimizi baştan söylüyor. Ardından bir sitem beklersin, ama söz bağışlanma ve merhametle bitiyor. Demek ki senden eksiksiz bir liste istenmiyor. Bu hafta kendini mutlu hissetmeye zorlamana da gerek yok. Dertlerin yerinde dursun; sen yalnızca onların yanında başka nelerin durduğuna bak.
       en: |-
@@ -95,7 +95,7 @@ days:
       de: |-
         Schau noch einmal auf das, was dir in drei Tagen aufgefallen ist. Das meiste kam durch die Hände eines Menschen. Jemand hat dir das Lesen beigebracht, dir Suppe ans Bett gestellt oder gut von dir gesprochen, als du nicht dabei warst. Der Prophet verbindet den Dank an Allah mit dem Dank an die Menschen. Wer den Absender ehrt, lässt den Boten nicht grußlos vor der Tür stehen.
 
-        Am seltensten hören es oft die Nächsten. An der Kasse bedanken wir uns, bei dem Menschen, der seit Jahren den Tisch deckt, nicht. Er weiß es ja, denken wir. Vielleicht glaubt er aber, es sei nie jemandem aufgefallen. Auch wenn es Überwindung kostet: Ein spätes Danke zeigt, wie lange das Gute nachgewirkt hat.
+        Am seltensten hört es oft, wer uns am nächsten steht. An der Kasse bedanken wir uns, bei dem Menschen, der seit Jahren den Tisch deckt, nicht. Er weiß es ja, denken wir. Vielleicht glaubt er aber, es sei nie jemandem aufgefallen. Auch wenn es Überwindung kostet: Ein spätes Danke zeigt, wie lange das Gute nachgewirkt hat.
     task:
       tr: Sana emeği geçen birini ara ya da ona yaz. Tam olarak ne yaptığını ve bunun senin için neyi değiştirdiğini söyleyerek teşekkür et.
       en: Call or write to someone who has done you good. Tell them exactly what they did and what it changed for you.

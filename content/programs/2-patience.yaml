@@ -70,7 +70,7 @@ days:
 
         The hadith says that gentleness makes beautiful whatever it enters. A glass can be set on the table or banged down on it. The water is the same, but not to the one who drinks. Yesterday you practiced holding back a sharp word. Today put something in the space it left: a lower voice, a face that turns to look, one extra minute.
       de: |-
-        Das Kind, das die Schuhe selbst binden will. Der Vater, der dieselbe Geschichte zum dritten Mal erzählt. Die Kollegin, die nicht zum Punkt kommt. Unsere Geduld strapazieren selten böse Menschen, meistens sind sie nur langsamer als wir. Wir schreien vielleicht nicht, aber wir seufzen, schauen auf die Uhr und beenden ihre Sätze. Am Ende ist alles erledigt, und der andere fühlt sich wie eine Last.
+        Das Kind, das die Schuhe selbst binden will. Der Vater, der dieselbe Geschichte zum dritten Mal erzählt. Die Kollegin, die nicht zum Punkt kommt. Wer unsere Geduld strapaziert, ist selten böse, sondern meist nur langsamer als wir. Wir schreien vielleicht nicht, aber wir seufzen, schauen auf die Uhr und beenden ihre Sätze. Am Ende ist alles erledigt, und der andere fühlt sich wie eine Last.
 
         Sanftmut verschönert alles, sagt der Hadith. Ein Glas kann man auf den Tisch stellen oder knallen. Das Wasser bleibt dasselbe, doch es schmeckt anders. Gestern hast du geübt, ein scharfes Wort zurückzuhalten. Setz heute etwas an seine Stelle: eine leisere Stimme, einen zugewandten Blick, eine Minute mehr.
     task:
@@ -110,7 +110,7 @@ days:
       tr: |-
         Dilimizde sabrın adı Eyyûb’la birlikte anılır. Oysa ayet bize onun susuşunu değil, seslenişini aktarıyor. Hz. Eyyûb “iyiyim” demiyor; derde uğradığını açıkça söylüyor. Hemen ardından da Rabbinin merhametini anıyor. İki gerçek aynı nefese sığıyor ve biri ötekini silmiyor. Demek ki acısını dile getiren kişi sabrından bir şey kaybetmiyor.
 
-        Bazı şeyler kuyruk gibi ilerlemez: uzayan bir hastalık, kapanmayan bir borç, yıllardır bakımını üstlendiğin bir yakın. Böyle bir yükün varsa onu hafifmiş gibi göstermek zorunda değilsin. Sabır, çare aramana ya da haksızlığa dur demene de engel olmaz. Eyyûb’dan öğrendiğimiz, yükün altındayken de Allah’la konuşmayı sürdürmektir.
+        Bazı şeyler kasa kuyruğu gibi ilerlemez: uzayan bir hastalık, kapanmayan bir borç, yıllardır bakımını üstlendiğin bir yakın. Böyle bir yükün varsa onu hafifmiş gibi göstermek zorunda değilsin. Sabır, çare aramana ya da haksızlığa dur demene de engel olmaz. Eyyûb’dan öğrendiğimiz, yükün altındayken de Allah’la konuşmayı sürdürmektir.
       en: |-
         Job’s name has become a byword for patience, yet what the verse records is his cry. He does not say that he is fine. He says plainly that suffering has reached him, and in the same breath he speaks of his Lord’s mercy. Both things are true, and neither cancels the other. A person can say that it hurts and lose none of their patience.
 
@@ -128,7 +128,7 @@ days:
     titles:
       tr: Cevap gecikince
       en: When the answer is slow
-      de: Wenn die Antwort ausbleibt
+      de: Wenn die Antwort Zeit braucht
     reflection:
       tr: |-
         İnsan bir duadan çoğu zaman karar vererek vazgeçmez. Önce her gün ister, sonra arada bir; derken o konuyu hiç açmaz olur. Yeniden hayal kırıklığına uğramamak için susmak daha güvenli gelir. Peygamberimiz bu yorgunluğu tanıyor; içimizden geçen cümleyi neredeyse kelimesi kelimesine söylüyor.

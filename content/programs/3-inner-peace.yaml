@@ -76,7 +76,7 @@ days:
     task:
       tr: Şu sıralar istediğin üç şeyi yaz. Her biri için “Başkasında görmeseydim yine ister miydim?” diye sor. Sana kendini eksik hissettiren bir hesabı ya da bildirimi sessize al.
       en: List three things you want at the moment. Ask of each, “Would I want this if I had not seen someone else with it?” Then mute one account or alert that leaves you feeling behind.
-      de: 'Notiere drei Dinge, die du dir gerade wünschst. Frag dich jeweils: „Wollte ich das auch, wenn ich es bei niemandem gesehen hätte?“ Schalte dann einen Kanal stumm, der dich unzufrieden macht.'
+      de: 'Notiere drei Dinge, die du dir gerade wünschst. Frag dich jeweils: „Würde ich das auch wollen, wenn ich es bei niemandem gesehen hätte?“ Schalte dann einen Kanal stumm, der dich unzufrieden macht.'
 
   - source: '25:63'
     titles:
@@ -118,7 +118,7 @@ days:
       de: |-
         „Ich bete noch schnell, dann habe ich Ruhe“, sagen wir manchmal, und schon ist das Gebet ein Punkt zum Abhaken. Was der Prophet zu Bilal sagt, klingt ähnlich und meint das Gegenteil. Seine Erholung lag im Gebet selbst. Er trug die Verantwortung für eine Familie und eine ganze Gemeinschaft, und dorthin ging er zum Durchatmen.
 
-        Vielleicht empfindest du das nicht jedes Mal, vielleicht hast du auch länger nicht gebetet. Ein Gefühl lässt sich nicht bestellen, aber das Tempo kannst du ändern. Bleib in der Verbeugung, bis der Rücken angekommen ist, und in der Niederwerfung, bis der Boden das Gewicht deines Kopfes trägt. Nimm die Langsamkeit von gestern mit auf den Gebetsteppich. Das kostet etwa zwei Minuten, in denen niemand etwas von dir will.
+        Vielleicht empfindest du das nicht jedes Mal, vielleicht hast du auch länger nicht gebetet. Ein Gefühl lässt sich nicht bestellen, aber das Tempo kannst du ändern. Bleib in der Verbeugung, bis der Rücken zur Ruhe kommt, und in der Niederwerfung, bis der Boden das Gewicht deines Kopfes trägt. Nimm die Langsamkeit von gestern mit auf den Gebetsteppich. Das kostet etwa zwei Minuten, in denen niemand etwas von dir will.
     task:
       tr: Bugün bir namaza başlamadan önce bir dakika sessizce dur. Sonra her rükû ve secdede, alıştığından bir nefes daha uzun kal.
       en: Before one prayer today, be still for a minute. Then stay one breath longer than usual in each bow and prostration.
@@ -162,7 +162,7 @@ days:
 
         The prayer says that Peace is one of Allah’s names, and that peace comes from Him. So you do not have to produce it yourself and then carry it about without spilling any. There will be days when you lose it, and its source will be where it always was. Someone who knows the way to the well does not panic over an empty jug. And each time you say salam, you pass some on.
       de: |-
-        Diese Worte sprach der Prophet am Ende des Gebets, kurz bevor er aufstand und wieder unter die Leute ging. Sie gehören auf eine Schwelle: hinter ihm die Stille, vor ihm der Alltag. An einer solchen Schwelle stehst du jetzt auch. Dein Leben ist vermutlich nicht ruhiger als vor sieben Tagen, aber es hat ein paar Haltestellen bekommen.
+        Diese Worte sprach der Prophet am Ende des Gebets, kurz bevor er aufstand und wieder unter die Leute ging. Sie gehören auf eine Schwelle: hinter ihm die Stille, vor ihm der Alltag. An einer solchen Schwelle stehst du jetzt auch. Dein Leben ist vermutlich nicht ruhiger als vor sieben Tagen, aber es hat ein paar Ruhepunkte bekommen.
 
         Das Bittgebet sagt, dass Frieden einer von Allahs Namen ist und von Ihm kommt. Du musst ihn also nicht selbst herstellen und dann herumtragen, ohne etwas zu verschütten. An manchen Tagen wirst du ihn verlieren, doch die Quelle bleibt, wo sie ist. Wer den Weg zum Brunnen kennt, erschrickt nicht über einen leeren Krug. Und mit jedem Salam gibst du etwas davon weiter.
     task:

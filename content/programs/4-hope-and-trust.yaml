@@ -18,7 +18,7 @@ days:
       tr: |-
         Ayet bir soruyla başlıyor: Kullar, Peygamber’e Allah’ı soruyor. Cevabın “onlara de ki” diye gelmesini beklersin. Oysa Allah araya kimseyi koymadan, doğrudan kendisi cevap veriyor ve yakın olduğunu söylüyor. Cümlenin kuruluşunda bile mesafe yok. Randevu, aracı ya da düzgün kelimeler şart koşulmuyor.
 
-        Birkaç kez hayal kırıklığı yaşayan insan, isteklerini küçültmeyi öğrenir. Ne istediği sorulunca “hayırlısı” der ve asıl dileğini kendinden bile saklar. Hayırlısını istemek güzeldir; ama gönlündekini söylemene engel değildir. Bu hafta tek bir mesele üzerinde yürüyeceğiz. Sonunu göremediğin, düşündükçe içini hem ısıtan hem ürküten şey hangisiyse onu seç ve adını koy.
+        Birkaç kez hayal kırıklığı yaşayan insan, isteklerini küçültmeyi öğrenir. Ne istediği sorulunca “hayırlısı” der ve asıl dileğini kendinden bile saklar. Hayırlısını istemek güzeldir; ama gönlündekini söylemene engel değildir. Bu hafta tek bir mesele üzerinde duracağız. Sonunu göremediğin, düşündükçe içini hem ısıtan hem ürküten şey hangisiyse onu seç ve adını koy.
       en: |-
         The verse begins with a question: people are asking the Prophet about Allah. You would expect the reply to start with “Tell them.” Instead, Allah answers directly and says that He is near. There is no distance even in the grammar. No appointment is required, no go-between and no polished wording.
 
@@ -87,11 +87,11 @@ days:
       tr: |-
         Peygamberimiz tevekkülü anlatırken kuşları örnek veriyor. Kuşun ambarı yoktur, akşama ne bulacağını da bilmez. Ama yuvasında oturup beklemez; sabah olunca, karnı açken kanat açar. Rızkı veren Allah’tır, uçan ise kuştur. Hadiste bu ikisi arasında hiçbir çekişme yok.
 
-        Biz çoğu zaman yola çıkmak için garanti bekleriz. Kabul edileceğinden emin olunca başvuracak, ters karşılanmayacağını bilince arayacağızdır. Böylece günler, düşünmekle ama kıpırdamamakla geçer. Tevekkül, sonucu bilmeden ilk adımı atabilme rahatlığıdır. Kuş da bütün kışı bir günde halletmez; yalnızca o günün yolunu uçar. İlk gün yazdığın umut için bugünün yolu ne kadarsa sen de o kadarını git.
+        Biz çoğu zaman yola çıkmak için garanti bekleriz. Başvurmak için kabul edileceğimizden, aramak için ters karşılanmayacağımızdan emin olmak isteriz. Böylece günler, düşünmekle ama kıpırdamamakla geçer. Tevekkül, sonucu bilmeden ilk adımı atabilme rahatlığıdır. Kuş da bütün kışı bir günde halletmez; yalnızca o günün yolunu uçar. İlk gün yazdığın umut için bugünün yolu ne kadarsa sen de o kadarını git.
       en: |-
         To explain trust in Allah, the Prophet points to birds. A bird has no barn and no idea what it will find by evening. Still, it does not sit in the nest and wait. When morning comes it sets out, hungry. Allah does the providing and the bird does the flying, and the hadith sees no tension between the two.
 
-        We often want a guarantee before we leave. We will apply once we are sure of being accepted, and call once we know how the call will go. Days pass with much thinking and no movement. Trust is what lets you take a step without knowing the result. A bird does not deal with the whole winter at once; it flies one day’s distance. For the hope you wrote down, go only as far as today’s.
+        We often want a guarantee before we leave. We will apply once we are sure of being accepted, and call once we know how the call will go. Days pass with much thinking and no movement. Trust is what lets you take a step without knowing the result. A bird does not deal with the whole winter at once; it flies one day’s distance. For the hope you wrote down, today’s distance is enough.
       de: |-
         Um das Vertrauen auf Allah zu erklären, zeigt der Prophet auf die Vögel. Ein Vogel hat keine Scheune und weiß nicht, was er bis zum Abend findet. Trotzdem bleibt er nicht im Nest sitzen. Am Morgen fliegt er los, mit leerem Magen. Allah versorgt, der Vogel fliegt, und der Hadith sieht darin keinen Widerspruch.
 
@@ -156,7 +156,7 @@ days:
       tr: |-
         Kışın bir meyve ağacına bakan ve baharı hiç görmemiş olan biri, onun kuruduğuna yemin edebilir. Dallar çıplak, toprak serttir; haftalarca hiçbir şey değişmez. Oysa tomurcuklar çoktan yerini almıştır. Ayet bizi umuda ikna etmek için uzun deliller sıralamıyor. Yalnızca “bak” diyor: Bunu daha önce gördün, her yıl görüyorsun.
 
-        Haftanın başında adını koyduğun dilek belki hâlâ olduğu yerde duruyor. Yedi gün, birçok tohumun baş vermesine bile yetmez. Ama sen bu arada istedin, bir adım attın, elinde olmayanı sahibine bıraktın. Çiftçinin yaptığı da bundan ibarettir. Her sabah toprağı kazıp tohumu yoklamaz; suyunu verir ve gününe devam eder.
+        Haftanın başında adını koyduğun dilek belki hâlâ olduğu yerde duruyor. Yedi gün, birçok tohumun filizlenmesine bile yetmez. Ama sen bu arada istedin, bir adım attın, elinde olmayanı sahibine bıraktın. Çiftçinin yaptığı da bundan ibarettir. Her sabah toprağı kazıp tohumu yoklamaz; suyunu verir ve gününe devam eder.
       en: |-
         Someone who had never seen a spring could look at a fruit tree in winter and swear that it was dead. The branches are bare, the ground is hard, and for weeks nothing changes. Yet the buds are already in place. The verse makes no long argument for hope. It tells us to look, because we have seen this before and we see it every year.
 

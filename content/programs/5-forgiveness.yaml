@@ -28,7 +28,7 @@ days:
 
         In unseren Entschuldigungen steht oft ein Aber, das alles davor wieder ausradiert: „Ich habe geschrien, aber ich war todmüde.“ Diese Woche beginnt damit, das Wort wegzulassen. Übernimm allerdings nur, was dir gehört. Was ein anderer dir angetan hat, ist nicht deine Schuld und heute nicht das Thema. Wähle einen Fehler, der klein, greifbar und wirklich dein eigener ist.
     task:
-      tr: Pişman olduğun bir davranışını, “ama” kullanmadan ve kendine ad takmadan tek cümleyle söyle. Ardından ayetteki duayı oku.
+      tr: Pişman olduğun bir davranışını, “ama” kullanmadan ve kendine hakaret etmeden tek cümleyle söyle. Ardından ayetteki duayı oku.
       en: Put one thing you regret into a single sentence, with no “but” and without calling yourself names. Then say the prayer in the verse.
       de: Fasse etwas, das du bereust, in einen Satz, ohne Aber und ohne dich zu beschimpfen. Sprich danach das Bittgebet aus dem Vers.
 
@@ -39,7 +39,7 @@ days:
       de: Vergebung annehmen
     reflection:
       tr: |-
-        Af dilemek bir şeydir, affın sana da ulaşabileceğine inanmak başka bir şey. Bazı hatalar için defalarca tövbe eder, sonra gece yarısı dosyayı yeniden açarız. Sanki yeterince uzun üzülürsek borcun bir kısmını ödemiş olacağızdır. Başkası için kolayca inandığımız merhameti, sıra kendimize gelince fazla buluruz.
+        Af dilemek bir şeydir, affın sana da ulaşabileceğine inanmak başka bir şey. Bazı hatalar için defalarca tövbe eder, sonra gece yarısı dosyayı yeniden açarız. Sanki yeterince uzun üzülürsek borcun bir kısmını ödemiş olacakmışız gibi. Başkası için kolayca inandığımız merhameti, sıra kendimize gelince fazla buluruz.
 
         Ayetin fiili “bulmak”. Bağışlanma isteyen kişi, Allah’ı bağışlayıcı ve merhametli bulur; insan da ancak zaten orada olanı bulabilir. Kapının ardında uzun uzun ikna etmen gereken biri yok. Pişmanlık seni o kapıya getirdiyse görevini yapmıştır. Hatıra yine gelebilir, içini yine sızlatabilir. Ama her gelişinde yeni bir duruşma açmak zorunda değilsin.
       en: |-
@@ -64,7 +64,7 @@ days:
       tr: |-
         Bu hadis üç öğüt veriyor ve ortadaki, ilkini her zaman tutamayacağımızı baştan hesaba katıyor. Yanlış yapacaksın; o zaman ardından bir iyilik gönder. Peygamberimiz pişmanlığa yapacak bir iş veriyor. İçimizde dönüp duran suçluluk kimsenin yarasına merhem olmaz; geri verilen bir emanet, düzeltilen bir söz ise olur.
 
-        En iyi telafi, hatanın açtığı yere uyanıdır. Birini terslediysen gönlünü al; arkasından konuştuysan aynı insanların yanında iyiliğini anlat. Özür dilediğinde karşındaki hemen yumuşamayabilir, bu onun hakkıdır. Ona ulaşmak seni tehlikeye atacaksa ya da onun yarasını yeniden açacaksa ulaşma. İyiliği başka birine yaparsın; hadis adres şartı koymuyor.
+        En iyi telafi, verilen zarara denk düşendir. Birini terslediysen gönlünü al; arkasından konuştuysan aynı insanların yanında iyiliğini anlat. Özür dilediğinde karşındaki hemen yumuşamayabilir, bu onun hakkıdır. Ona ulaşmak seni tehlikeye atacaksa ya da onun yarasını yeniden açacaksa ulaşma. İyiliği başka birine yaparsın; hadis adres şartı koymuyor.
       en: |-
         This hadith gives three pieces of advice, and the second already assumes that we will not always keep the first. You will get things wrong; when you do, send a good deed after them. The Prophet gives regret a job to do. Guilt that only circles inside us is of no use to anyone, but a returned loan or a corrected word is.
 
@@ -72,11 +72,11 @@ days:
       de: |-
         Dieser Hadith gibt drei Ratschläge, und der zweite rechnet schon damit, dass wir den ersten nicht immer einhalten. Du wirst Fehler machen. Schick ihnen dann etwas Gutes hinterher. Der Prophet gibt der Reue etwas zu tun. Ein Schuldgefühl, das nur in uns kreist, nützt niemandem, ein zurückgegebenes Buch oder ein berichtigter Satz dagegen schon.
 
-        Am besten passt die Wiedergutmachung zum Schaden. Hast du jemanden angefahren, dann sei herzlich zu ihm. Hast du schlecht über ihn geredet, dann lobe ihn in derselben Runde. Vielleicht lenkt er nicht gleich ein, das ist sein Recht. Und wenn ein Kontakt dich gefährden oder seine Wunde aufreißen würde, lass ihn bleiben. Tu das Gute einem anderen. Der Hadith schreibt keine Adresse vor.
+        Die beste Wiedergutmachung passt zum Schaden. Hast du jemanden angefahren, dann sei herzlich zu ihm. Hast du schlecht über ihn geredet, dann lobe ihn in derselben Runde. Vielleicht lenkt er nicht gleich ein, das ist sein Recht. Und wenn ein Kontakt dich gefährden oder seine Wunde aufreißen würde, lass ihn bleiben. Tu das Gute einem anderen. Der Hadith schreibt keine Adresse vor.
     task:
       tr: 'Hatana denk düşen küçük bir iyilik yap: kısa bir özür, geri verilen bir eşya ya da bir sadaka. Birine ancak ikiniz için de güvenliyse ulaş.'
       en: 'Do one small good thing that fits your mistake: a short apology, something returned, a gift to charity. Contact someone only if it is safe for you both.'
-      de: 'Tu etwas kleines Gutes, das zu deinem Fehler passt: Entschuldige dich kurz, gib etwas zurück oder spende. Nimm nur Kontakt auf, wenn es für euch beide sicher ist.'
+      de: 'Tu im Kleinen etwas Gutes, das zu deinem Fehler passt: Entschuldige dich kurz, gib etwas zurück oder spende. Nimm nur Kontakt auf, wenn es für euch beide sicher ist.'
 
   - source: '4:148-149'
     titles:
@@ -166,6 +166,6 @@ days:
 
         Ihr Bittgebet hat dieselbe Reihenfolge wie diese Woche: zuerst „vergib uns“, dann die anderen, zuletzt das, was innen übrig bleibt. Für manche Wunden reichen sieben Tage nicht, und das erwartet auch niemand. Du kannst deine Grenzen wahren, weiter dein Recht suchen und trotzdem so beten. Du bittest darum, dass das Vergangene etwas weniger Platz in dir einnimmt.
     task:
-      tr: 'Ayetteki duayı yavaşça oku. Sonra iki satır yaz: bu hafta bırakabildiğin bir şey ve şimdilik Allah’a havale ettiğin bir şey.'
+      tr: 'Ayetteki duayı yavaşça oku. Sonra iki satır yaz: bu hafta bırakabildiğin bir şey ve şimdilik Allah’a emanet ettiğin bir şey.'
       en: 'Say the prayer in the verse slowly. Then write two lines: one thing you were able to put down this week, and one that you are leaving with Allah for now.'
       de: 'Sprich das Bittgebet aus dem Vers langsam. Schreib dann zwei Zeilen: was du in dieser Woche ablegen konntest und was du vorerst Allah überlässt.'

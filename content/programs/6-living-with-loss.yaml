@@ -24,7 +24,7 @@ days:
 
         So faith and grief can live in the same heart. If you cry, you owe nobody an explanation. If you cannot, and there is only numbness, it does not mean that you loved less. There is nowhere you have to arrive by the end of these seven days. Leave as long as you like between them. On some days, reading will be enough.
       de: |-
-        Dein Verlust kann eine Woche her sein oder zwanzig Jahre. Hier ist für beides Platz. Der Prophet sprach diese Worte, während sein kleiner Sohn Ibrahim die letzten Atemzüge tat. Niemand wusste mehr über das Jenseits als er, und er weinte. Er verbarg die Tränen nicht vor den Umstehenden. Er nannte sein Kind beim Namen und sagte ihm, wie traurig ihn der Abschied machte.
+        Dein Verlust kann eine Woche zurückliegen oder zwanzig Jahre. Hier ist für beides Platz. Der Prophet sprach diese Worte, während sein kleiner Sohn Ibrahim die letzten Atemzüge tat. Niemand wusste mehr über das Jenseits als er, und er weinte. Er verbarg die Tränen nicht vor den Umstehenden. Er nannte sein Kind beim Namen und sagte ihm, wie traurig ihn der Abschied machte.
 
         Glaube und Trauer können also im selben Herzen wohnen. Wenn du weinst, schuldest du niemandem eine Erklärung. Wenn du nicht weinen kannst und alles taub ist, hast du deshalb nicht weniger geliebt. Am Ende dieser sieben Tage musst du nirgends angekommen sein. Lass dazwischen so viel Zeit, wie du möchtest. An manchen Tagen genügt das Lesen.
     task:
@@ -47,7 +47,7 @@ days:
 
         The Prophet said this on a journey, to companions who were raising their voices to call out to Allah. They did not need to strain in order to be heard, and neither do you. Half a sentence reaches One who is near, and so does a sigh. You may not feel that nearness these days. The hadith does not make it depend on your feeling it. Whatever you have strength for today is enough.
       de: |-
-        Trauer macht auch müde. Du gehst in ein Zimmer und weißt nicht mehr, warum. Tee zu kochen wird zu einer langen Arbeit. Wenn du die Hände zum Bittgebet hebst, bleiben vielleicht Worte aus, die du seit Jahren kennst. Nimm dir das bitte nicht übel. Du trägst etwas sehr Schweres, das man von außen nicht sieht.
+        Trauer macht auch müde. Du gehst in ein Zimmer und weißt nicht mehr, warum. Schon Teekochen wird zur Anstrengung. Wenn du die Hände zum Bittgebet hebst, bleiben vielleicht Worte aus, die du seit Jahren kennst. Nimm dir das bitte nicht übel. Du trägst etwas sehr Schweres, das man von außen nicht sieht.
 
         Der Prophet sagte diese Sätze auf einer Reise zu Gefährten, die Allah mit lauter Stimme anriefen. Sie brauchten sich nicht anzustrengen, um gehört zu werden, und du brauchst es auch nicht. Wer nah ist, den erreicht ein halber Satz oder ein Seufzen. Es kann sein, dass du diese Nähe zurzeit nicht spürst. Der Hadith macht sie nicht davon abhängig. Wofür deine Kraft heute reicht, das ist genug.
     task:
@@ -145,7 +145,7 @@ days:
     task:
       tr: 'Ondan sana kalan bir izi düşün. Gücün varsa onu anarak küçük bir iyilik yap: kuşlara yem ver, birine ikramda bulun ya da bir çiçeği sula.'
       en: 'Think of one trace they left in you. If you have the strength, do a small kindness with them in mind: feed the birds, share some food or water a plant.'
-      de: 'Denk an eine Spur, die dieser Mensch in dir hinterlassen hat. Wenn die Kraft reicht, tu im Gedanken an ihn etwas Gutes: Füttere Vögel, teile ein Essen oder gieß eine Pflanze.'
+      de: 'Denk an eine Spur, die dieser Mensch in dir hinterlassen hat. Wenn die Kraft reicht, tu im Gedenken an ihn etwas Gutes: Füttere Vögel, teile ein Essen oder gieß eine Pflanze.'
 
   - source: '93:1-5'
     titles:

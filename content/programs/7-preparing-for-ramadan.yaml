@@ -39,7 +39,7 @@ days:
       de: Platz für den Koran
     reflection:
       tr: |-
-        Ayet Ramazan’ı tanıtırken açlıktan önce Kur’an’dan söz ediyor. Bu ayı özel kılan, içinde bir kitabın inmeye başlamış olması. Öğle yemeğinden, çay molasından boşalan dakikalar da ona yer açıyor. Yine de birçoğumuz aya büyük bir okuma planıyla girer, beşinci gün geride kalır, onuncu gün mahcup olup bırakırız.
+        Ayet Ramazan’ı tanıtırken oruçtan önce Kur’an’dan söz ediyor. Bu ayı özel kılan, içinde bir kitabın inmeye başlamış olması. Öğle yemeğinden, çay molasından boşalan dakikalar da ona yer açıyor. Yine de birçoğumuz aya büyük bir okuma planıyla girer, beşinci gün geride kalır, onuncu gün mahcup olup bırakırız.
 
         Aynı ayet hastayı ve yolcuyu gözetiyor, Allah’ın bizim için kolaylık istediğini söylüyor. Planını yaparken sen de kendi şartlarını gözet. En dinç gününe göre değil, en yorgun gününe göre bir ölçü seç. Mealiyle okunan bir sayfa da, yolda dinlenen birkaç ayet de buluşmadır. Bu yıl oruç tutamayacak olsan bile bu kapı sana açık.
       en: |-
@@ -75,7 +75,7 @@ days:
         Der Segen reicht über den Teller hinaus. Du bist zu einer Stunde wach, die du sonst verschläfst, und noch will niemand etwas von dir. Wer alles in die letzten fünf Minuten zwängt, merkt davon wenig. Ein ruhiger Sahur beginnt am Vorabend: Du weißt, was du essen wirst, deckst den Tisch und gehst etwas früher ins Bett.
     task:
       tr: Kolay hazırlanan üç sahur yaz ve eksikleri alışveriş listene ekle. Vakitler’den imsak saatine bak; duaya da beş dakika kalacak bir kalkış saati seç.
-      en: Write down three easy suhoor meals and add what is missing to your shopping list. Look up imsak under Times, and choose a waking time that leaves five minutes for prayer.
+      en: Write down three easy suhoor meals and add what is missing to your shopping list. Look up imsak under Times, and choose a waking time that leaves five minutes for supplication.
       de: Notiere drei einfache Sahur-Gerichte und setz Fehlendes auf die Einkaufsliste. Sieh unter „Zeiten“ nach, wann Imsak ist, und wähle eine Weckzeit, die fünf Minuten für ein Bittgebet lässt.
 
   - source: bukhari:1904
@@ -143,7 +143,7 @@ days:
 
         Gesucht wird sie in den letzten Nächten des Monats, gerade dann, wenn sich die Müdigkeit angesammelt hat und Putzen und Einkaufen für das Fest anstehen. Der Schwung der ersten Woche reicht selten so weit. Plane deshalb das Ende zuerst. Vielleicht kannst du nicht die ganze Nacht wach bleiben, weil die Arbeit, ein kleines Kind oder deine Gesundheit es nicht zulassen. Auch eine halbe Stunde, in der du weißt, worum du bitten willst, gehört zu dieser Nacht.
     task:
-      tr: Takvim’den Ramazan’ın son on gecesini bul ve o günlerden önce bitirebileceğin bir bayram işini belirle. Sonra o gecelerde isteyeceğin üç duayı yaz.
+      tr: Takvim’den Ramazan’ın son on gecesini bul ve o günlerden önce bitirebileceğin bir bayram işini belirle. Sonra o gecelerde edeceğin üç duayı yaz.
       en: Find the last ten nights of Ramadan in the Calendar, and pick one Eid errand to finish before them. Then write down three things you will ask for on those nights.
       de: Such im Kalender die letzten zehn Nächte des Ramadans und wähle eine Besorgung fürs Fest, die du vorher erledigst. Schreib dann drei Bitten für diese Nächte auf.
 

@@ -28,7 +28,7 @@
   ar: اللَّهُمَّ اهْدِنِي وَسَدِّدْنِي
   tr: Allah’ım! Bana hidayet ver ve beni doğruya ulaştır.
   en: O Allah, guide me and keep me on the right course.
-  de: O Allah, leite mich recht und lass mich das Richtige treffen.
+  de: O Allah, leite mich recht und halte mich auf dem richtigen Weg.
 - id: lasting-blessings
   source: muslim:2739
   ar: اللَّهُمَّ إِنِّي أَعُوذُ بِكَ مِنْ زَوَالِ نِعْمَتِكَ وَتَحَوُّلِ عَافِيَتِكَ وَفُجَاءَةِ نِقْمَتِكَ وَجَمِيعِ سَخَطِكَ
@@ -51,7 +51,7 @@
   source: muslim:2655
   ar: اللَّهُمَّ مُصَرِّفَ الْقُلُوبِ صَرِّفْ قُلُوبَنَا عَلَى طَاعَتِكَ
   tr: Ey kalpleri yönlendiren Allah’ım! Kalplerimizi sana itaate yönelt.
-  en: O Allah, who directs the hearts, direct our hearts to obeying You.
+  en: O Allah, You who direct hearts, direct our hearts to obey You.
   de: O Allah, Lenker der Herzen, lenke unsere Herzen zum Gehorsam Dir gegenüber.
 - id: keep-my-heart-firm
   source: tirmidhi:3522
@@ -128,9 +128,9 @@
 - id: suffice-me-with-the-lawful
   source: tirmidhi:3563
   ar: اللَّهُمَّ اكْفِنِي بِحَلَالِكَ عَنْ حَرَامِكَ وَأَغْنِنِي بِفَضْلِكَ عَمَّنْ سِوَاكَ
-  tr: Allah’ım! Helalinle yetindirerek beni haramından koru. Lütfunla beni senden başkasına muhtaç etme.
+  tr: Allah’ım! Helalini bana yeterli kıl, beni haramına muhtaç etme. Lütfunla beni senden başkasına muhtaç etme.
   en: O Allah, let what You have allowed suffice me against what You have forbidden, and by Your bounty free me from needing anyone but You.
-  de: O Allah, lass mir das Erlaubte genügen, sodass ich das Verbotene nicht brauche, und mach mich durch Deine Huld unabhängig von allen außer Dir.
+  de: O Allah, lass mir genügen, was Du erlaubt hast, sodass ich nicht brauche, was Du verboten hast, und mach mich durch Deine Huld unabhängig von allen außer Dir.
 - id: lord-of-mankind-heal
   source: bukhari:5675
   ar: أَذْهِبِ الْبَاسَ رَبَّ النَّاسِ، اشْفِ وَأَنْتَ الشَّافِي لَا شِفَاءَ إِلَّا شِفَاؤُكَ، شِفَاءً لَا يُغَادِرُ سَقَمًا
@@ -202,7 +202,7 @@
   ar: الْحَمْدُ لِلَّهِ الَّذِي أَطْعَمَنَا وَسَقَانَا وَكَفَانَا وَآوَانَا فَكَمْ مِمَّنْ لَا كَافِيَ لَهُ وَلَا مُئْوِيَ
   tr: Bizi yediren, içiren, ihtiyaçlarımızı gideren ve barındıran Allah’a hamdolsun. İhtiyacını giderecek ve kendisini barındıracak kimsesi olmayan niceleri var!
   en: Praise be to Allah, who has given us food and drink, met our needs and sheltered us. How many have no one to meet their needs or shelter them!
-  de: Lob sei Allah, der uns zu essen und zu trinken gibt, uns versorgt und uns Obdach schenkt. Wie viele haben niemanden, der sie versorgt und ihnen Obdach gibt!
+  de: Lob sei Allah, der uns zu essen und zu trinken gegeben, uns versorgt und uns Obdach geschenkt hat. Wie viele haben niemanden, der sie versorgt und ihnen Obdach gibt!
 - id: as-many-as-his-creation
   source: muslim:2726a
   ar: سُبْحَانَ اللَّهِ وَبِحَمْدِهِ عَدَدَ خَلْقِهِ وَرِضَا نَفْسِهِ وَزِنَةَ عَرْشِهِ وَمِدَادَ كَلِمَاتِهِ

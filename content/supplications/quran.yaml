@@ -185,14 +185,6 @@
     en: { from: My Lord, to: small. }
     de: { from: Mein Herr }
 
-- id: sound-entrance
-  source: '17:80'
-  excerpt:
-    ar: { fromWord: 2 }
-    tr: { from: Rabbim!, to: kuvvet ver. }
-    en: { from: My Lord, to: authority. }
-    de: { from: Mein Herr }
-
 - id: mercy-and-right-guidance
   source: '18:10'
   excerpt:

@@ -16,7 +16,7 @@ events:
   eid-adha-2: good-in-both-worlds
   eid-adha-3: praise-for-food-and-shelter
   eid-adha-4: enable-me-to-be-grateful
-  hijri-new-year: sound-entrance
+  hijri-new-year: mercy-and-right-guidance
   ashura: pour-patience-upon-us
   mevlid: blessings-on-the-prophet
 

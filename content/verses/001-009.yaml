@@ -1,6 +1,6 @@
 - { source: '1:5', moods: [weariness], daily: true }
 - { source: '2:37', moods: [regret] }
-- { source: '2:45-46', moods: [patience, weariness, grief] }
+- { source: '2:45-46', moods: [patience, grief] }
 - { source: '2:110', moods: [], daily: true }
 - { source: '2:115', moods: [loneliness, peace], daily: true }
 - { source: '2:152', moods: [gratitude, loneliness, peace], daily: true }
@@ -33,7 +33,6 @@
 - { source: '3:159', moods: [anger] }
 - { source: '3:173', moods: [fear, anxiety] }
 - { source: '3:193', moods: [regret], premium: true }
-- { source: '3:200', moods: [patience] }
 - { source: '4:28', moods: [weariness], daily: true }
 - { source: '4:40', moods: [hope], daily: true }
 - { source: '4:45', moods: [fear] }
@@ -60,29 +59,21 @@
 - { source: '6:162-163', moods: [peace], premium: true }
 - { source: '7:23', moods: [regret] }
 - { source: '7:42', moods: [weariness], premium: true }
-- { source: '7:43', moods: [gratitude, peace], premium: true }
 - { source: '7:56', moods: [hope] }
 - { source: '7:57', moods: [hope, grief], premium: true }
 - { source: '7:128', moods: [patience] }
 - { source: '7:151', moods: [anger, regret] }
-- { source: '7:153', moods: [regret], premium: true }
-- { source: '7:196', moods: [fear, loneliness], daily: true }
-- { source: '7:199', moods: [anger] }
+- { source: '7:196', moods: [fear, loneliness] }
 - { source: '7:200', moods: [anger, anxiety] }
-- { source: '7:201', moods: [anger] }
 - { source: '7:204', moods: [peace], daily: true }
 - { source: '7:205', moods: [peace], daily: true }
 - { source: '8:9', moods: [fear], premium: true }
-- { source: '8:11', moods: [anxiety, weariness, peace], premium: true }
 - { source: '8:26', moods: [fear, gratitude], premium: true }
 - { source: '8:46', moods: [anger, patience] }
-- { source: '8:62-63', moods: [fear, loneliness], premium: true }
-- { source: '8:64', moods: [fear, loneliness] }
 - { source: '9:40', moods: [sadness, fear, loneliness] }
 - { source: '9:51', moods: [anxiety, fear], daily: true }
 - { source: '9:71', moods: [loneliness], premium: true }
 - { source: '9:72', moods: [grief, hope], premium: true }
-- { source: '9:102', moods: [regret], premium: true }
 - { source: '9:104', moods: [regret] }
 - { source: '9:128', moods: [sadness, loneliness, grief] }
 - { source: '9:129', moods: [anxiety, loneliness, fear] }

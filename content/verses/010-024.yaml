@@ -1,33 +1,25 @@
-- { source: '10:25', moods: [peace], daily: true }
+- { source: '10:25', moods: [peace] }
 - { source: '10:26', moods: [hope], premium: true }
 - { source: '10:56', moods: [grief] }
 - { source: '10:58', moods: [gratitude], daily: true }
 - { source: '10:62-64', moods: [fear, sadness, peace] }
-- { source: '10:65', moods: [sadness] }
 - { source: '10:67', moods: [weariness, peace], daily: true }
 - { source: '10:84-86', moods: [fear], premium: true }
 - { source: '10:107', moods: [fear, anxiety, hope] }
 - { source: '10:109', moods: [patience] }
 - { source: '11:6', moods: [anxiety] }
-- { source: '11:47', moods: [regret], premium: true }
-- { source: '11:49', moods: [patience], premium: true }
 - { source: '11:56', moods: [fear, anxiety], premium: true }
-- { source: '11:61', moods: [regret, loneliness], premium: true }
+- { source: '11:61', moods: [regret], premium: true }
+- { source: '11:90', moods: [regret] }
 - { source: '11:114', moods: [regret], daily: true }
 - { source: '11:115', moods: [patience, weariness], daily: true }
-- { source: '11:123', moods: [anxiety], premium: true }
-- { source: '12:18', moods: [patience] }
 - { source: '12:56', moods: [hope], premium: true }
-- { source: '12:67', moods: [anxiety], premium: true }
 - { source: '12:86', moods: [sadness, grief, patience] }
 - { source: '12:87', moods: [hope] }
-- { source: '12:92', moods: [anger, regret] }
-- { source: '12:97-98', moods: [regret], premium: true }
 - { source: '13:24', moods: [patience, grief, weariness] }
 - { source: '13:28', moods: [peace, anxiety, sadness], daily: true }
 - { source: '14:7', moods: [gratitude] }
 - { source: '14:23', moods: [peace, grief], premium: true }
-- { source: '14:24-25', moods: [anger], premium: true }
 - { source: '14:32-33', moods: [gratitude], premium: true }
 - { source: '14:38', moods: [loneliness, sadness], daily: true }
 - { source: '14:40', moods: [], daily: true }
@@ -49,27 +41,22 @@
 - { source: '16:65', moods: [hope], daily: true }
 - { source: '16:68-69', moods: [gratitude], premium: true }
 - { source: '16:78', moods: [gratitude], daily: true }
-- { source: '16:80', moods: [gratitude, peace, weariness], premium: true }
+- { source: '16:80', moods: [gratitude], premium: true }
 - { source: '16:90', moods: [], daily: true }
 - { source: '16:96', moods: [grief, patience], daily: true }
 - { source: '16:97', moods: [hope, sadness, peace] }
-- { source: '16:98-99', moods: [fear], premium: true }
 - { source: '16:114', moods: [gratitude], daily: true }
 - { source: '16:119', moods: [regret], premium: true }
 - { source: '16:125', moods: [anger], premium: true }
-- { source: '16:126', moods: [anger, patience], premium: true }
-- { source: '16:127', moods: [patience, sadness, anger] }
+- { source: '16:127', moods: [patience, anger] }
 - { source: '16:128', moods: [loneliness], daily: true }
-- { source: '17:19', moods: [weariness], premium: true }
 - { source: '17:23-24', moods: [anger] }
 - { source: '17:25', moods: [regret], daily: true }
 - { source: '17:53', moods: [anger] }
 - { source: '17:66', moods: [gratitude], daily: true }
 - { source: '17:70', moods: [gratitude] }
 - { source: '18:30', moods: [weariness], daily: true }
-- { source: '18:46', moods: [hope], premium: true }
 - { source: '19:96', moods: [loneliness], daily: true }
-- { source: '20:7', moods: [loneliness] }
 - { source: '20:8', moods: [], daily: true }
 - { source: '20:14', moods: [peace], daily: true }
 - { source: '20:25-28', moods: [anxiety, weariness, sadness] }
@@ -78,10 +65,7 @@
 - { source: '20:112', moods: [fear], premium: true }
 - { source: '20:132', moods: [anxiety, patience], premium: true }
 - { source: '21:33', moods: [], daily: true }
-- { source: '21:76', moods: [fear, sadness], premium: true }
 - { source: '21:83-84', moods: [sadness, grief, patience] }
-- { source: '21:85-86', moods: [patience], premium: true }
-- { source: '21:87-88', moods: [sadness, regret] }
 - { source: '21:94', moods: [weariness], daily: true }
 - { source: '21:107', moods: [], daily: true }
 - { source: '22:50', moods: [], daily: true }
@@ -90,7 +74,6 @@
 - { source: '22:77', moods: [], daily: true }
 - { source: '23:62', moods: [weariness], daily: true }
 - { source: '23:96', moods: [anger] }
-- { source: '23:116', moods: [], daily: true }
 - { source: '23:118', moods: [regret], daily: true }
 - { source: '24:22', moods: [anger] }
 - { source: '24:35', moods: [peace] }
