@@ -1,0 +1,59 @@
+import { createSelector, lruMemoize } from '@reduxjs/toolkit';
+import { shallowEqual } from 'react-redux';
+import type { Supplication } from '../library/bundleSchema';
+import { selectBundle } from '../library/selectors';
+import { selectPrayerConfig } from '../prayer/selectors';
+import { selectCurrentMinute } from '../state/deviceSlice';
+import type { RootState } from '../state/types';
+import { selectDocument, selectRow, selectRows } from '../storage/selectors';
+import type { IsoDate } from '../time/isoDate';
+import { countDaysToMakeUp } from './fastRules';
+import { findRamadanPhase, type RamadanPhase } from './phase';
+import {
+  eidGreetingDocument,
+  fastingDaysTable,
+  owedFastsDocument,
+  type FastingDay,
+  type FastStatus,
+} from './tables';
+
+/** Returns the same reference until a field of the phase changes. */
+export const selectRamadanPhase = createSelector(
+  [selectCurrentMinute, selectPrayerConfig],
+  (now, config): RamadanPhase | null => config && findRamadanPhase(now, config),
+  {
+    memoize: lruMemoize,
+    memoizeOptions: { resultEqualityCheck: shallowEqual },
+  },
+);
+
+export function selectIsEidDismissed(state: RootState, eidId: string): boolean {
+  return selectDocument(state, eidGreetingDocument).dismissedEidId === eidId;
+}
+
+export function selectIftarSupplication(
+  state: RootState,
+): Supplication | undefined {
+  const { supplications, supplicationSchedule } = selectBundle(state);
+  return supplications.find(({ id }) => id === supplicationSchedule.iftar);
+}
+
+export function selectFastingDays(
+  state: RootState,
+): Record<IsoDate, FastingDay> {
+  return selectRows(state, fastingDaysTable);
+}
+
+export function selectFastStatus(state: RootState, date: IsoDate): FastStatus {
+  return selectRow(state, fastingDaysTable, date)?.status ?? 'unmarked';
+}
+
+export function selectOwedDayCount(state: RootState): number {
+  return selectDocument(state, owedFastsDocument).dayCount;
+}
+
+/** Valid only once all of `fastingDaysTable` is loaded. */
+export const selectMakeUpDayCount = createSelector(
+  [selectFastingDays, selectOwedDayCount],
+  (days, owedDayCount) => countDaysToMakeUp(Object.values(days), owedDayCount),
+);

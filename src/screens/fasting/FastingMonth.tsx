@@ -1,0 +1,59 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { selectHijriConfig } from '../../calendar/selectors';
+import { LogMonth } from '../../components/dailyLog/LogMonth';
+import { selectCityDate } from '../../prayer/selectors';
+import { isRamadanDate } from '../../ramadan/phase';
+import { selectFastingDays } from '../../ramadan/selectors';
+import { fastingDaysTable } from '../../ramadan/tables';
+import { useAppSelector } from '../../state/hooks';
+import { listDatesOfMonth, toIsoMonth, type IsoDate } from '../../time/isoDate';
+import { getStatusLabel } from './statusLabel';
+import { StatusLegend } from './StatusLegend';
+import { StatusMark, type MarkKind } from './StatusMark';
+import { StatusSheet } from './StatusSheet';
+
+export function FastingMonth(): ReactElement {
+  const { t } = useTranslation();
+  const today = useAppSelector(selectCityDate);
+  const config = useAppSelector(selectHijriConfig);
+  const days = useAppSelector(selectFastingDays);
+  const [month, setMonth] = useState(toIsoMonth(today));
+  const [editedDate, setEditedDate] = useState<IsoDate | null>(null);
+
+  function getMarkKind(date: IsoDate): MarkKind {
+    const status = days[date]?.status ?? 'unmarked';
+    return status === 'unmarked' && isRamadanDate(date, config)
+      ? 'ramadan'
+      : status;
+  }
+
+  function getDayLabel(date: IsoDate): string | undefined {
+    const kind = getMarkKind(date);
+    if (kind === 'ramadan') {
+      return t('calendar.months.ramadan');
+    }
+    return kind === 'unmarked'
+      ? undefined
+      : getStatusLabel(t, kind, date, config);
+  }
+
+  return (
+    <View>
+      <LogMonth
+        table={fastingDaysTable}
+        month={month}
+        loadFailedMessage={t('ramadan.loadFailed')}
+        onChangeMonth={setMonth}
+        onSelectDate={setEditedDate}
+        getDayLabel={getDayLabel}
+        renderDayContent={date => <StatusMark kind={getMarkKind(date)} />}
+      />
+      <StatusLegend visibleKinds={listDatesOfMonth(month).map(getMarkKind)} />
+      {editedDate !== null && (
+        <StatusSheet date={editedDate} onClose={() => setEditedDate(null)} />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,65 @@
+import { useEffect, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Group } from '../../components/ui/Group';
+import { Row } from '../../components/ui/Row';
+import { Text } from '../../components/ui/Text';
+import { selectMakeUpDayCount } from '../../ramadan/selectors';
+import { fastingDaysTable } from '../../ramadan/tables';
+import { useAppDispatch, useAppSelector } from '../../state/hooks';
+import { loadTable } from '../../storage/load';
+import { selectTableStatus } from '../../storage/selectors';
+import { OwedDaysField } from './OwedDaysField';
+
+export function MakeUpGroup(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Group footer={t('ramadan.makeUp.footer')}>
+      <MakeUpCountRow />
+      <OwedDaysField />
+    </Group>
+  );
+}
+
+function MakeUpCountRow(): ReactElement {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const tableStatus = useAppSelector(state =>
+    selectTableStatus(state, fastingDaysTable),
+  );
+  const dayCount = useAppSelector(selectMakeUpDayCount);
+  const title = t('ramadan.makeUp.title');
+
+  useEffect(() => {
+    dispatch(loadTable(fastingDaysTable));
+  }, [dispatch]);
+
+  switch (tableStatus) {
+    case 'unloaded':
+      return <Row title={title} value={t('common.loading')} />;
+    case 'failed':
+      return (
+        <Row
+          title={title}
+          subtitle={t('ramadan.makeUp.loadFailed')}
+          onPress={() => dispatch(loadTable(fastingDaysTable))}
+        />
+      );
+    case 'loaded':
+      return (
+        <Row
+          title={title}
+          trailing={
+            <Text
+              testID="make-up-day-count"
+              aria-live="polite"
+              variant="title"
+              color="accent"
+              tabular
+            >
+              {dayCount}
+            </Text>
+          }
+        />
+      );
+  }
+}
