@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { selectHijriConfig } from '../../calendar/selectors';
 import { LogMonth } from '../../components/dailyLog/LogMonth';
 import { selectCityDate } from '../../prayer/selectors';
@@ -8,6 +8,7 @@ import { isRamadanDate } from '../../ramadan/phase';
 import { selectFastingDays } from '../../ramadan/selectors';
 import { fastingDaysTable } from '../../ramadan/tables';
 import { useAppSelector } from '../../state/hooks';
+import { SPACING } from '../../theme/tokens';
 import { listDatesOfMonth, toIsoMonth, type IsoDate } from '../../time/isoDate';
 import { getStatusLabel } from './statusLabel';
 import { StatusLegend } from './StatusLegend';
@@ -40,7 +41,7 @@ export function FastingMonth(): ReactElement {
   }
 
   return (
-    <View>
+    <View style={styles.month}>
       <LogMonth
         table={fastingDaysTable}
         month={month}
@@ -57,3 +58,7 @@ export function FastingMonth(): ReactElement {
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  month: { gap: SPACING.sm },
+});

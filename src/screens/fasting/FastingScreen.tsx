@@ -27,9 +27,7 @@ export function FastingScreen({
   return (
     <Screen title={t('prayer.links.fasting')}>
       <TodayFastCard day={day} config={config} />
-      <FastingMonth />
-      <MakeUpGroup />
-      <Group title={t('calendar.months.ramadan')}>
+      <Group>
         <Row
           icon="table"
           title={t('ramadan.timetable.title')}
@@ -39,6 +37,8 @@ export function FastingScreen({
         <SuhoorAlertRow />
       </Group>
       <AlertNotice />
+      <FastingMonth />
+      <MakeUpGroup />
     </Screen>
   );
 }

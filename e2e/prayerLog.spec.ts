@@ -1,0 +1,69 @@
+import { expect, test } from './support/fixtures';
+
+test('a prayer can be checked once its time has begun', async ({
+  app,
+  page,
+}) => {
+  const checkbox = page.getByRole('checkbox', { name: 'Fajr prayed' });
+  await app.open('times', { now: '2027-01-15T06:49+03:00' });
+  await expect(checkbox).toBeDisabled();
+
+  await app.setNow('2027-01-15T06:50+03:00');
+  await checkbox.click();
+
+  await expect(checkbox).toBeChecked();
+});
+
+test("a past day's check on Times shows in the month view after a restart", async ({
+  app,
+  page,
+}) => {
+  await app.open('times');
+  await app.getButton('Previous day').click();
+  await page.getByRole('checkbox', { name: 'Isha prayed' }).click();
+  await app.waitUntilIdle();
+
+  await app.restart('times');
+  await app.getButton('Prayer log').click();
+  await page.getByRole('radio', { name: 'January 14, 1 prayer' }).click();
+
+  await expect(
+    page.getByRole('checkbox', { name: 'Isha', exact: true }),
+  ).toBeChecked();
+});
+
+test('a day of an earlier month can be excused', async ({ app, page }) => {
+  await app.open('times');
+  await app.getButton('Prayer log').click();
+  await app.getButton('Previous month').click();
+
+  await page.getByRole('switch', { name: 'Excused day' }).click();
+
+  await expect(
+    page.getByRole('radio', { name: 'December 1, Excused day' }),
+  ).toBeVisible();
+});
+
+test('a month that failed to load shows after a retry', async ({
+  app,
+  page,
+}) => {
+  await app.open('times', {
+    rows: {
+      prayerLog: [
+        { date: '2027-01-05', prayers: ['fajr', 'asr'], isExcused: false },
+      ],
+    },
+  });
+  await app.restart('times');
+  await app.setControl('storage', { failure: 'reads' });
+  await app.getButton('Prayer log').click();
+  await expect(page.getByText(/could not be opened/)).toBeVisible();
+
+  await app.setControl('storage', { failure: 'none' });
+  await app.getButton('Try again').click();
+
+  await expect(
+    page.getByRole('radio', { name: 'January 5, 2 prayers' }),
+  ).toBeVisible();
+});
