@@ -1,0 +1,9 @@
+// The package ships no types.
+declare module 'magvar' {
+  export function magvar(
+    latitude: number,
+    longitude: number,
+    altitudeKm: number,
+    date: Date,
+  ): number;
+}
