@@ -6,4 +6,9 @@ export const idSchema = v.pipe(v.string(), v.regex(/^[a-z\d][\w:.-]{0,99}$/i));
 export const isoDateSchema = v.pipe(v.string(), v.check(isIsoDate));
 
 /** An instant as `Date.prototype.toISOString` writes it. */
-export const timestampSchema = v.pipe(v.string(), v.isoTimestamp());
+export const timestampSchema = v.pipe(
+  v.string(),
+  v.isoTimestamp(),
+  // isoTimestamp also accepts forms that Date.parse does not, such as the offset "+03".
+  v.check(timestamp => !Number.isNaN(Date.parse(timestamp))),
+);

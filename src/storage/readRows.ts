@@ -1,9 +1,7 @@
 import type { KeyValueDatabase } from '../services/storageService';
+import { splitIntoBatches } from './batches';
 import { decodeRow, type DecodeFailure } from './rowCodec';
 import type { Table } from './table';
-
-/** Below SQLite's limit of 999 parameters, and short enough not to block input. */
-const KEYS_PER_READ = 250;
 
 /** Appended to a key that holds an unreadable value, to write beside it. */
 const SUCCESSOR_SUFFIX = '#';
@@ -27,14 +25,6 @@ interface RowSlot<Row> {
 }
 
 type RawValues = Partial<Record<string, string | null>>;
-
-function splitIntoBatches(keys: string[]): string[][] {
-  const batches: string[][] = [];
-  for (let start = 0; start < keys.length; start += KEYS_PER_READ) {
-    batches.push(keys.slice(start, start + KEYS_PER_READ));
-  }
-  return batches;
-}
 
 /** One bad value fails its whole batch, so retry key by key. Failed keys are omitted. */
 async function readAvailableValues(

@@ -41,6 +41,10 @@ export function selectDocument<Value>(
   return selectRow(state, document, DOCUMENT_ID) ?? document.defaultValue;
 }
 
+export function selectUnreadableKeys(state: RootState, table: Table): string[] {
+  return selectTableState(state, table).unreadableValues.map(({ key }) => key);
+}
+
 /** Covers the tables loaded so far. Returns a new array on each call. */
 export function selectUnreadableValues(state: RootState): UnreadableValue[] {
   return Object.values(state.storage.tables).flatMap(

@@ -55,22 +55,38 @@ export function saveRows<Row>(
 }
 
 /**
- * Atomic read-modify-write: concurrent updates of one row all apply, and the
- * table need not be loaded. Writes nothing if `update` returns its argument.
+ * Atomic read-modify-write: concurrent updates of a row all apply, and the table
+ * need not be loaded. A row is not written if `update` returns `stored`.
  */
+export function updateRows<Row>(
+  table: Table<Row>,
+  ids: string[],
+  update: (stored: Row | undefined, index: number) => Row,
+): WriteThunk {
+  return createWriteThunk(table, async (database, dispatch) => {
+    const encodedRows: Record<string, string> = {};
+    const rows: Record<string, Row> = {};
+    (await readSlots(database, table, ids)).forEach((slot, index) => {
+      const row = update(slot.row, index);
+      if (row !== slot.row) {
+        encodedRows[slot.key] = encodeRow(table, row);
+        rows[ids[index]] = row;
+      }
+    });
+    if (Object.keys(rows).length > 0) {
+      await database.setMany(encodedRows);
+      dispatch(rowsReceived({ tableName: table.name, rows }));
+    }
+  });
+}
+
+/** `updateRows` for one row. */
 export function updateRow<Row>(
   table: Table<Row>,
   id: string,
   update: (stored: Row | undefined) => Row,
 ): WriteThunk {
-  return createWriteThunk(table, async (database, dispatch) => {
-    const [slot] = await readSlots(database, table, [id]);
-    const row = update(slot.row);
-    if (row !== slot.row) {
-      await database.setMany({ [slot.key]: encodeRow(table, row) });
-      dispatch(rowsReceived({ tableName: table.name, rows: { [id]: row } }));
-    }
-  });
+  return updateRows(table, [id], stored => update(stored));
 }
 
 /** Merges `changes` into `document`. Pass a function if they depend on its value. */
@@ -92,6 +108,12 @@ export function deleteRow(table: Table, id: string): WriteThunk {
   });
 }
 
+function resetTableState(dispatch: AppDispatch, table: Table): void {
+  dispatch(
+    tableLoaded({ tableName: table.name, rows: {}, unreadableValues: [] }),
+  );
+}
+
 /** Deletes everything stored for `table`, unreadable values included. */
 export function clearTable(table: Table): WriteThunk {
   return createWriteThunk(table, async (database, dispatch) => {
@@ -102,8 +124,15 @@ export function clearTable(table: Table): WriteThunk {
         filterTableKeys(table, await database.getAllKeys()),
       );
     }
-    dispatch(
-      tableLoaded({ tableName: table.name, rows: {}, unreadableValues: [] }),
-    );
+    resetTableState(dispatch, table);
+  });
+}
+
+/** Clears the database of the `atLaunch` tables among `tables`, in one transaction. */
+export function clearLaunchTables(tables: readonly Table[]): WriteThunk {
+  const launchTables = tables.filter(table => table.loading === 'atLaunch');
+  return createWriteThunk(launchTables[0], async (database, dispatch) => {
+    await database.clear();
+    launchTables.forEach(table => resetTableState(dispatch, table));
   });
 }

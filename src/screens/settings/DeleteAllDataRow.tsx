@@ -1,6 +1,69 @@
-// SCAFFOLD
-import type { ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { deleteAllData, type DeleteResult } from '../../backup/deleteAllData';
+import { Button } from '../../components/ui/Button';
+import { ConfirmSheet } from '../../components/ui/ConfirmSheet';
+import { Notice } from '../../components/ui/Notice';
+import { Row } from '../../components/ui/Row';
+import { useAppDispatch } from '../../state/hooks';
+import { ALL_TABLES } from '../../store/tables';
+import { SPACING } from '../../theme/tokens';
 
-export function DeleteAllDataRow(): ReactElement | null {
-  return null;
+type Status = 'idle' | 'confirming' | 'deleting' | DeleteResult;
+
+export function DeleteAllDataRow(): ReactElement {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const navigation = useNavigation();
+  const [status, setStatus] = useState<Status>('idle');
+  const isDeleting = status === 'deleting';
+
+  function openBackup(): void {
+    setStatus('idle');
+    navigation.navigate('Backup');
+  }
+
+  async function handleConfirm(): Promise<void> {
+    setStatus('deleting');
+    setStatus(await dispatch(deleteAllData(ALL_TABLES)));
+  }
+
+  return (
+    <>
+      <Row
+        destructive
+        icon="trash"
+        title={t(isDeleting ? 'backup.delete.deleting' : 'backup.delete.row')}
+        disabled={isDeleting}
+        onPress={() => setStatus('confirming')}
+      />
+      {(status === 'failed' || status === 'locked') && (
+        <View style={styles.notice}>
+          <Notice tone="error" message={t(`backup.delete.${status}`)} />
+        </View>
+      )}
+      <ConfirmSheet
+        destructive
+        visible={status === 'confirming'}
+        title={t('backup.delete.title')}
+        message={t('backup.delete.message')}
+        confirmLabel={t('backup.delete.confirm')}
+        onConfirm={handleConfirm}
+        onClose={() => setStatus('idle')}
+      >
+        <Button
+          variant="tonal"
+          icon="share"
+          label={t('backup.delete.exportFirst')}
+          onPress={openBackup}
+        />
+      </ConfirmSheet>
+    </>
+  );
 }
+
+const styles = StyleSheet.create({
+  notice: { padding: SPACING.md, paddingTop: 0 },
+});

@@ -1,0 +1,98 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { applyImport, type ImportFailure } from '../../backup/importData';
+import {
+  countRows,
+  hasChanges,
+  omitSettings,
+  type ImportPlan,
+} from '../../backup/importPlan';
+import { Button } from '../../components/ui/Button';
+import { Group } from '../../components/ui/Group';
+import { Notice } from '../../components/ui/Notice';
+import { Screen } from '../../components/ui/Screen';
+import { SwitchRow } from '../../components/ui/SwitchRow';
+import { useToast } from '../../components/ui/Toast';
+import { i18n } from '../../i18n/i18n';
+import { useAppDispatch } from '../../state/hooks';
+import { ImportFailureNotice } from './ImportFailureNotice';
+import { PlanSummary } from './PlanSummary';
+import { ProgressStatus } from './ProgressStatus';
+
+interface ImportPreviewProps {
+  plan: ImportPlan;
+  onClose: () => void;
+}
+
+export function ImportPreview({
+  plan,
+  onClose,
+}: ImportPreviewProps): ReactElement {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const showToast = useToast();
+  // Off by default: another city or method would change the prayer times unasked.
+  const [includesSettings, setIncludesSettings] = useState(false);
+  const [progress, setProgress] = useState<number>();
+  const [failure, setFailure] = useState<ImportFailure>();
+  const dataPlan = omitSettings(plan);
+  const selectedPlan = includesSettings ? plan : dataPlan;
+  const isImporting = progress !== undefined;
+
+  async function startImport(): Promise<void> {
+    setFailure(undefined);
+    setProgress(0);
+    const importFailure = await dispatch(
+      applyImport(selectedPlan, setProgress),
+    );
+    setProgress(undefined);
+    setFailure(importFailure);
+    if (!importFailure) {
+      // `t` is bound to the language from before the import.
+      showToast(i18n.t('backup.import.finished'));
+      onClose();
+    }
+  }
+
+  return (
+    <Screen title={t('backup.preview.title')}>
+      {!hasChanges(countRows(dataPlan)) && (
+        <Notice message={t('backup.preview.nothingNew')} />
+      )}
+      <PlanSummary plan={dataPlan} />
+      {plan.unreadableCount > 0 && (
+        <Notice
+          tone="warning"
+          message={t('backup.preview.unreadable', {
+            count: plan.unreadableCount,
+          })}
+        />
+      )}
+      {hasChanges(countRows(plan, 'settings')) && (
+        <Group footer={t('backup.preview.settingsExplanation')}>
+          <SwitchRow
+            title={t('backup.preview.includeSettings')}
+            checked={includesSettings}
+            disabled={isImporting}
+            onChange={setIncludesSettings}
+          />
+        </Group>
+      )}
+      {failure && <ImportFailureNotice failure={failure} />}
+      <Button
+        label={t('backup.preview.confirm')}
+        busy={isImporting}
+        disabled={!hasChanges(countRows(selectedPlan))}
+        onPress={startImport}
+      />
+      {isImporting ? (
+        <ProgressStatus
+          label={t('backup.import.importing')}
+          fraction={progress}
+        />
+      ) : (
+        <Button variant="plain" label={t('common.cancel')} onPress={onClose} />
+      )}
+    </Screen>
+  );
+}
