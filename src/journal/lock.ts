@@ -2,16 +2,22 @@ import { getTranslator } from '../i18n/i18n';
 import type { AuthenticationResult } from '../services/authenticator';
 import { selectLanguage } from '../settings/selectors';
 import type { AppThunk, RootState } from '../state/types';
-import { selectDocument } from '../storage/selectors';
+import { selectRow } from '../storage/selectors';
+import { DOCUMENT_ID } from '../storage/table';
 import { updateDocument } from '../storage/write';
 import { journalUnlocked, selectUnlockSession } from './journalSlice';
+import { selectUnreadableRowCount } from './selectors';
 import { journalLock } from './tables';
 
 /** Prompts are serialized, so that a double tap shows one. */
 const PROMPT_TASK_KEY = 'journal/prompt';
 
+/** A damaged setting counts as on: its default would silently remove the lock. */
 export function selectIsJournalLockEnabled(state: RootState): boolean {
-  return selectDocument(state, journalLock).isEnabled;
+  return (
+    selectRow(state, journalLock, DOCUMENT_ID)?.isEnabled ??
+    selectUnreadableRowCount(state, journalLock) > 0
+  );
 }
 
 export function selectIsJournalLocked(state: RootState): boolean {

@@ -10,6 +10,7 @@ import {
   selectTableStatus,
   selectUnreadableValues,
 } from '../storage/selectors';
+import type { Table } from '../storage/table';
 import type { IsoDate } from '../time/isoDate';
 import { getZonedDate } from '../time/timeZone';
 import { hasUnsavedChanges } from './draftRules';
@@ -78,11 +79,18 @@ export function selectIsDraftOverLimit(
   );
 }
 
-export function selectUnreadableEntryCount(state: RootState): number {
+export function selectUnreadableRowCount(
+  state: RootState,
+  table: Table,
+): number {
   const keys = selectUnreadableValues(state).map(value => value.key);
+  return filterTableKeys(table, keys).length;
+}
+
+export function selectUnreadableEntryCount(state: RootState): number {
   return (
-    filterTableKeys(journalEntries, keys).length +
-    filterTableKeys(journalDrafts, keys).length
+    selectUnreadableRowCount(state, journalEntries) +
+    selectUnreadableRowCount(state, journalDrafts)
   );
 }
 

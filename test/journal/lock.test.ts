@@ -109,3 +109,22 @@ test('the app switcher preview is hidden while the lock is on', async () => {
   await app.dispatch(setJournalLockEnabled(false));
   expect(getAuthenticatorState(app).isPreviewHidden).toBe(false);
 });
+
+describe('a damaged lock setting', () => {
+  async function startWithDamagedSetting() {
+    const app = await startWithLock();
+    app.storage.databases.core.set('journalLock/current', '{"format":1,"da');
+    return app.restart();
+  }
+
+  test('keeps the journal locked', async () => {
+    const app = await startWithDamagedSetting();
+    expect(app.select(selectIsJournalLocked)).toBe(true);
+  });
+
+  test('can be turned off for good', async () => {
+    const app = await startWithDamagedSetting();
+    await app.dispatch(setJournalLockEnabled(false));
+    expect((await app.restart()).select(selectIsJournalLocked)).toBe(false);
+  });
+});
