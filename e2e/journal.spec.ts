@@ -271,3 +271,18 @@ test('the lock closes over the editor and keeps the typed text', async ({
   await app.getButton('Unlock').click();
   await expect(getBodyField(page)).toHaveValue('Private');
 });
+
+test('results that grow and shrink quickly raise no error', async ({
+  app,
+  page,
+}) => {
+  await app.open('journal', AT_LIMIT);
+  await page.getByRole('searchbox').fill('Umrah');
+  await expect(app.getText('No entries found')).toBeVisible();
+  await page.getByRole('searchbox').clear();
+  for (let round = 0; round < 40; round += 1) {
+    await page.keyboard.press('#');
+    await page.keyboard.press('Backspace');
+  }
+  await expect(app.getText(FIRST_ENTRY.body)).toBeVisible();
+});

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { IconButton } from '../../components/ui/IconButton';
+import { ListCell } from '../../components/ui/ListCell';
 import { LoadingState } from '../../components/ui/LoadingState';
 import { useBottomInset } from '../../components/ui/Screen';
 import { SearchField } from '../../components/ui/SearchField';
@@ -119,6 +120,7 @@ export function EntryList({
         keyExtractor={getEntryId}
         drawDistance={isSearching ? SEARCH_DRAW_DISTANCE : DRAW_DISTANCE}
         renderItem={renderRow}
+        CellRendererComponent={ListCell}
         ListHeaderComponent={header}
         ListEmptyComponent={emptyState}
         onEndReached={() => setRowLimit(rows.length + PAGE_SIZE)}
