@@ -14,7 +14,7 @@ import {
   type PrayerDay,
   type PrayerName,
 } from '../prayer/types';
-import type { Alert } from '../services/notifier';
+import type { Alert, AlertChannel } from '../services/notifier';
 import { formatClockTime, type FormatLocale } from '../time/format';
 import { addDays, listDates, type IsoDate } from '../time/isoDate';
 import { getZonedInstant } from '../time/timeZone';
@@ -91,13 +91,18 @@ function formatPrayerText(
   return { title, body: getCityName(config.city, language) };
 }
 
+/** The `prayer` channel may play the user's adhan, and sunrise has no adhan. */
+function getSoundChannel(prayer: PrayerName): AlertChannel {
+  return prayer === 'sunrise' ? 'reminder' : 'prayer';
+}
+
 function listPrayerAlerts(day: PrayerDay, inputs: AlertInputs): Alert[] {
   const { prayers, notifyLeadMin } = inputs.settings;
   return PRAYER_NAMES.filter(prayer => prayers[prayer].enabled).map(prayer => ({
     id: `${prayer}-${day[prayer]}`,
     at: day[prayer] - notifyLeadMin * MINUTE_MS,
     ...formatPrayerText(prayer, day, inputs),
-    channel: prayers[prayer].silent ? 'silent' : 'prayer',
+    channel: prayers[prayer].silent ? 'silent' : getSoundChannel(prayer),
     path: 'times',
   }));
 }

@@ -1,9 +1,9 @@
 import fc from 'fast-check';
+import { BUILT_IN_BUNDLE } from '../../dev/node/dataFiles';
 import { enablePrayers } from '../../dev/sampleData/alerts';
 import { SAMPLE_CITIES } from '../../dev/sampleData/cities';
 import { planAlerts, RENEWAL_ALERT_ID } from '../../src/alerts/plan';
 import { alertSettingsDocument } from '../../src/alerts/tables';
-import { BUILT_IN_BUNDLE } from '../../src/library/builtInBundle';
 import { getDailyMessage } from '../../src/library/dailyMessage';
 import { METHODS, PRAYER_NAMES } from '../../src/prayer/types';
 import { getZonedDate } from '../../src/time/timeZone';
@@ -140,6 +140,11 @@ test.each([
     { now: `${date}T12:00+03:00` },
   );
   expect(maghribAlert.title).toMatch(expected);
+});
+
+test('sunrise does not use the channel that may play an adhan', () => {
+  const [sunriseAlert] = createPlan({ prayers: enablePrayers(['sunrise']) });
+  expect(sunriseAlert.channel).toBe('reminder');
 });
 
 test('a silent prayer uses the silent channel', () => {
