@@ -1,7 +1,54 @@
-// SCAFFOLD
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useLibraryText } from '../../components/library/useLibraryText';
+import { EmptyState } from '../../components/ui/EmptyState';
 import { Screen } from '../../components/ui/Screen';
+import { selectIsTextLocked } from '../../library/access';
+import { selectBundle } from '../../library/selectors';
+import type { StackScreenProps } from '../../navigation/routes';
+import { useAppSelector } from '../../state/hooks';
+import { Composer } from './Composer';
 
-export function ShareComposerScreen(): ReactElement {
-  return <Screen title="ShareComposer">{null}</Screen>;
+export function ShareComposerScreen({
+  navigation,
+  route: { params },
+}: StackScreenProps<'ShareComposer'>): ReactElement {
+  const { t } = useTranslation();
+  const { supplications } = useAppSelector(selectBundle);
+  const text = useLibraryText('textId' in params ? params.textId : undefined);
+  const isLocked = useAppSelector(
+    state => text !== undefined && selectIsTextLocked(state, text),
+  );
+  const quote =
+    'textId' in params
+      ? text
+      : supplications.find(({ id }) => id === params.supplicationId);
+
+  if (!quote) {
+    return (
+      <Screen title={t('share.title')}>
+        <EmptyState
+          icon="book"
+          title={t('library.missing.title')}
+          message={t('library.missing.message')}
+        />
+      </Screen>
+    );
+  }
+  if (isLocked) {
+    return (
+      <Screen title={t('share.title')}>
+        <EmptyState
+          icon="lock"
+          title={t('library.locked.row')}
+          message={t('library.locked.message')}
+          action={{
+            label: t('library.locked.action'),
+            onPress: () => navigation.navigate('Paywall', { reason: 'texts' }),
+          }}
+        />
+      </Screen>
+    );
+  }
+  return <Composer quote={quote} />;
 }
