@@ -6,7 +6,7 @@ test('the chip on Today opens a dial that guides to the Qibla by true north', as
   await app.open('today');
   await app.getButton('Qibla 152°').click();
   await expect(app.getText('2,405 km')).toBeVisible();
-  await expect(app.getText('Turn right · 45°')).toBeVisible();
+  await expect(app.getText('Turn right · 46°')).toBeVisible();
 
   // In Istanbul, magnetic north is 6° east of true north.
   await app.setControl('compass', { magneticHeading: 152 });
@@ -50,7 +50,7 @@ test('without a sensor, the screen shows the bearing and how to use it', async (
   await app.open('qibla', { controls: { compass: { hasSensor: false } } });
 
   await expect(app.getText('152°')).toBeVisible();
-  await expect(app.getText(/With a magnetic compass, face 145°/)).toBeVisible();
+  await expect(app.getText(/With a magnetic compass, face 146°/)).toBeVisible();
 });
 
 test('in Makkah, no bearing is shown', async ({ app }) => {

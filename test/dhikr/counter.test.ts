@@ -6,7 +6,7 @@ import {
   selectIsFreeCountInProgress,
 } from '../../src/dhikr/counter';
 import { FREE_SET, getAfterPrayerSet } from '../../src/dhikr/sets';
-import { BUILT_IN_BUNDLE } from '../../src/library/builtInBundle';
+import { BUILT_IN_BUNDLE } from '../../dev/node/dataFiles';
 import { startTestApp } from '../support/testApp';
 
 const AFTER_PRAYER_SET = getAfterPrayerSet(BUILT_IN_BUNDLE);

@@ -4,7 +4,7 @@ import {
   FREE_SET,
   getAfterPrayerSet,
 } from '../../src/dhikr/sets';
-import { BUILT_IN_BUNDLE } from '../../src/library/builtInBundle';
+import { BUILT_IN_BUNDLE } from '../../dev/node/dataFiles';
 
 const AFTER_PRAYER_SET = getAfterPrayerSet(BUILT_IN_BUNDLE);
 

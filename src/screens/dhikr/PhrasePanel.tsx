@@ -19,7 +19,7 @@ const NAMED_PHRASE_IDS = [
   'allahu-akbar',
 ] as const;
 
-const MAX_SHORT_ARABIC_LENGTH = 70;
+const MAX_SHORT_ARABIC_LENGTH = 50;
 const MIN_TALL_WINDOW_HEIGHT = 700;
 const ARABIC_SIZES = {
   tallWindow: { short: 34, long: 26 },
@@ -47,7 +47,9 @@ export const PhrasePanel = memo(function PhrasePanelContent({
       persistentScrollbar
       alwaysBounceVertical={false}
       style={styles.panel}
-      contentContainerStyle={styles.content}
+      contentContainerStyle={
+        isTallWindow ? styles.tallContent : styles.compactContent
+      }
     >
       <ArabicText
         font={getArabicFont(phrase)}
@@ -85,7 +87,12 @@ const useStyles = createThemedStyles(colors => ({
     borderBottomWidth: 1,
     borderColor: colors.hairline,
   },
-  content: {
+  tallContent: {
+    gap: SPACING.sm,
+    padding: SPACING.sm,
+    paddingVertical: SPACING.lg,
+  },
+  compactContent: {
     gap: SPACING.xs,
     paddingTop: SPACING.xs,
     paddingBottom: SPACING.md,

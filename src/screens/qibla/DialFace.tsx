@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
+import Svg, { Circle, G, Path } from 'react-native-svg';
 import { Text } from '../../components/ui/Text';
 import { useColors } from '../../theme/theme';
 
@@ -95,16 +95,14 @@ function Needle({ bearing }: { bearing: number }): ReactElement {
       <Path d="M-7 0L0 34L7 0Z" fill={colors.outline} />
       <Path d="M-7 0L0 -66L7 0Z" fill={colors.accent} />
       <Circle r={7} fill={colors.card} stroke={colors.accent} strokeWidth={3} />
-      <Circle cy={-82} r={18} fill={colors.accent} />
-      <Rect
-        x={-9}
-        y={-91.5}
-        width={18}
-        height={19}
-        rx={1.5}
-        fill={colors.onAccent}
-      />
-      <Path d="M-9 -87.5h18v2.25h-18ZM1.5 -81h4v6.5h-4Z" fill={colors.accent} />
+      <G transform="translate(0 -83)">
+        <Circle r={20} fill={colors.accent} />
+        <Path d="M0 -13L11 -8.5V8L0 13L-11 8V-8.5Z" fill={colors.onAccent} />
+        <G fill="none" stroke={colors.accent}>
+          <Path d="M-11 -8.5L0 -4L11 -8.5M0 -4V13" />
+          <Path d="M-12 -4L0 1L12 -4" strokeWidth={2.25} />
+        </G>
+      </G>
     </G>
   );
 }
