@@ -71,7 +71,7 @@ export function createNotifierStandIn({
     if (control.get().platform === 'android') {
       return isExact ? at : at + INEXACT_DELAY_MS;
     }
-    // An iOS trigger keeps its wall-clock time when the device's zone changes.
+    // The worst case on iOS: a trigger keeps its wall-clock time in a new zone.
     const device = controls.get<DeviceState>('device').get();
     const wallTime = at + getUtcOffsetMs(at, deviceTimeZone);
     return wallTime - getUtcOffsetMs(at, device.timeZone ?? deviceTimeZone);

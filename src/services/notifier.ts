@@ -31,7 +31,7 @@ export interface Alert {
 export interface ScheduledAlert extends Alert {
   /** Android silently drops an exact alert unless `allowsExactAlarms` is true. */
   isExact: boolean;
-  /** The zone at scheduling. iOS triggers are wall-clock times, valid in this zone only. */
+  /** The zone at scheduling. iOS stores a trigger as a wall-clock time in this zone. */
   deviceTimeZone: string;
 }
 
