@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { createThemedStyles } from '../../theme/theme';
 import { GUTTER, RADIUS, SPACING } from '../../theme/tokens';
 import { Row } from '../ui/Row';
+import { ListCell } from '../ui/ListCell';
 import { useBottomInset } from '../ui/Screen';
 import { TextRow } from './TextRow';
 import { useLibraryText } from './useLibraryText';
@@ -49,6 +50,7 @@ export function TextList({
     <FlashList
       ref={listRef}
       data={textIds}
+      CellRendererComponent={ListCell}
       keyExtractor={textId => textId}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"

@@ -39,24 +39,27 @@ export function Row({
         <Icon name={icon} color={destructive ? 'error' : 'accent'} />
       )}
       <View style={styles.labels}>
-        <View style={styles.titleLine}>
-          <Text color={destructive ? 'error' : 'text'} style={styles.wrapping}>
-            {title}
-          </Text>
-          {value !== undefined && (
-            <Text
-              variant="callout"
-              color="secondaryText"
-              tabular
-              style={styles.wrapping}
-            >
-              {value}
+        <View
+          style={[
+            styles.titles,
+            subtitle !== undefined && !isLargeText && styles.flexibleTitles,
+          ]}
+        >
+          <Text color={destructive ? 'error' : 'text'}>{title}</Text>
+          {subtitle !== undefined && (
+            <Text variant="footnote" color="secondaryText">
+              {subtitle}
             </Text>
           )}
         </View>
-        {subtitle !== undefined && (
-          <Text variant="footnote" color="secondaryText">
-            {subtitle}
+        {value !== undefined && (
+          <Text
+            variant="callout"
+            color="secondaryText"
+            tabular
+            style={styles.value}
+          >
+            {value}
           </Text>
         )}
       </View>
@@ -84,13 +87,16 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,
   },
-  labels: { flex: 1, gap: 2 },
-  titleLine: {
+  labels: {
+    flex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: SPACING.md,
   },
-  wrapping: { maxWidth: '100%' },
+  titles: { maxWidth: '100%', gap: 2 },
+  // A long subtitle wraps instead of pushing the value onto its own line.
+  flexibleTitles: { flexGrow: 1, flexBasis: '55%' },
+  value: { maxWidth: '100%' },
 });
