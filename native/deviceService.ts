@@ -8,6 +8,8 @@ import {
 } from 'react-native-localize';
 import type { DeviceInfo, DeviceService } from '../src/services/deviceService';
 
+const FIRST_SCREEN_DELAY_MS = 500;
+
 function getAppState(): DeviceInfo['appState'] {
   const state = AppState.currentState;
   // iOS reports 'unknown' until the launch has finished.
@@ -33,5 +35,7 @@ export const deviceService: DeviceService = {
     return () => subscriptions.forEach(subscription => subscription.remove());
   },
   openUrl: url => Linking.openURL(url),
+  waitForFirstScreen: () =>
+    new Promise(resolve => setTimeout(resolve, FIRST_SCREEN_DELAY_MS)),
   openAppSettings: () => Linking.openSettings(),
 };

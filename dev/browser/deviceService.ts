@@ -1,6 +1,8 @@
 import { version } from '../../package.json';
 import type { DeviceService } from '../../src/services/deviceService';
 
+const IDLE_TIMEOUT_MS = 2000;
+
 export const browserDeviceService: DeviceService = {
   getInfo() {
     const { timeZone, hour12 } = new Intl.DateTimeFormat(navigator.language, {
@@ -19,6 +21,11 @@ export const browserDeviceService: DeviceService = {
   subscribe(listener) {
     document.addEventListener('visibilitychange', listener);
     return () => document.removeEventListener('visibilitychange', listener);
+  },
+  async waitForFirstScreen() {
+    await new Promise(resolve =>
+      requestIdleCallback(resolve, { timeout: IDLE_TIMEOUT_MS }),
+    );
   },
   async openUrl(url) {
     window.open(url, '_blank', 'noopener');

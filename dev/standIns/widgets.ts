@@ -10,8 +10,6 @@ export interface WidgetsState {
   failsWrites: boolean;
 }
 
-const IDLE_TIMEOUT_MS = 500;
-
 /** The rule by which the Kotlin and Swift widgets pick an entry. */
 export function findCurrentEntry<Entry extends TimedEntry>(
   entries: Entry[],
@@ -36,14 +34,6 @@ export function createWidgetsStandIn({
         throw new Error('The widgets control has failsWrites set');
       }
       control.set({ snapshotJson, writeCount: writeCount + 1 });
-    },
-    async waitForFirstScreen() {
-      // Node has neither a screen nor idle callbacks.
-      if (typeof requestIdleCallback === 'function') {
-        await new Promise(resolve =>
-          requestIdleCallback(resolve, { timeout: IDLE_TIMEOUT_MS }),
-        );
-      }
     },
   };
 }

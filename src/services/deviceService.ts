@@ -21,4 +21,6 @@ export interface DeviceService {
   /** Rejects if no app can open `url`. */
   openUrl(url: string): Promise<void>;
   openAppSettings(): Promise<void>;
+  /** Called at launch. Resolves once the first screen has had time to paint. */
+  waitForFirstScreen(): Promise<void>;
 }

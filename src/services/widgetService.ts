@@ -3,6 +3,4 @@ export interface WidgetService {
   readSnapshot(): Promise<string>;
   /** Replaces the snapshot and redraws every widget. */
   writeSnapshot(json: string): Promise<void>;
-  /** Called at launch. Resolves once the first screen has had time to paint. */
-  waitForFirstScreen(): Promise<void>;
 }

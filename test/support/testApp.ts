@@ -8,6 +8,7 @@ import { createMemoryStorage } from './memoryStorage';
 const nodeDevice = {
   getInfo: () => ({ appState: 'active', appVersion: '1.0.0', fontScale: 1 }),
   subscribe: () => () => {},
+  waitForFirstScreen: async () => {},
 };
 
 const runningRuntimes = new Set();

@@ -32,9 +32,12 @@ test('a launch does no widget work before the first screen', async () => {
   const { services } = (await startTestApp()).runtime;
   const widgets = {
     readSnapshot: jest.fn(),
+  };
+  const device = {
+    ...services.device,
     waitForFirstScreen: () => new Promise(() => {}),
   };
-  const runtime = createRuntime({ ...services, widgets });
+  const runtime = createRuntime({ ...services, device, widgets });
   expect(await runtime.start()).toBe(true);
   await new Promise(resolve => setTimeout(resolve));
   runtime.stop();

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useCityClock } from '../../components/places/useCityClock';
 import { Countdown } from '../../components/time/Countdown';
 import { Icon } from '../../components/ui/Icon';
 import { Text } from '../../components/ui/Text';
@@ -10,7 +11,6 @@ import { selectCityDate } from '../../prayer/selectors';
 import type { ActivePhase } from '../../ramadan/phase';
 import { useAppSelector } from '../../state/hooks';
 import { SPACING } from '../../theme/tokens';
-import { useCityClock } from './useCityClock';
 
 export function FastCountdown({ phase }: { phase: ActivePhase }): ReactElement {
   const { t } = useTranslation();

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useCityClock } from '../../components/places/useCityClock';
 import { Countdown } from '../../components/time/Countdown';
 import { ProgressBar } from '../../components/ui/ProgressBar';
 import { Text } from '../../components/ui/Text';
@@ -11,7 +12,6 @@ import { selectCurrentMinute } from '../../state/deviceSlice';
 import { useAppSelector } from '../../state/hooks';
 import { SPACING } from '../../theme/tokens';
 import { QiblaChip } from './QiblaChip';
-import { useCityClock } from './useCityClock';
 
 interface NextPrayerProps {
   period: PrayerPeriod;

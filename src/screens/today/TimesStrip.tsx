@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
+import { useCityClock } from '../../components/places/useCityClock';
 import { Card } from '../../components/ui/Card';
 import { Divider } from '../../components/ui/Divider';
 import { useFontScale, useIsLargeText } from '../../components/ui/fontScale';
@@ -15,7 +16,6 @@ import {
 import { useAppSelector } from '../../state/hooks';
 import { createThemedStyles } from '../../theme/theme';
 import { RADIUS, SPACING } from '../../theme/tokens';
-import { useCityClock } from './useCityClock';
 
 /** Six German labels need this window width at the default text size. */
 const MIN_SINGLE_ROW_WIDTH = 355;
