@@ -6,7 +6,7 @@ import { selectPrayerConfig } from '../prayer/selectors';
 import { selectCurrentMinute } from '../state/deviceSlice';
 import type { RootState } from '../state/types';
 import { selectDocument, selectRow, selectRows } from '../storage/selectors';
-import type { IsoDate } from '../time/isoDate';
+import { listDatesOfMonth, type IsoDate, type IsoMonth } from '../time/isoDate';
 import { countDaysToMakeUp } from './fastRules';
 import { findRamadanPhase, type RamadanPhase } from './phase';
 import {
@@ -38,15 +38,29 @@ export function selectIftarSupplication(
   return supplications.find(({ id }) => id === supplicationSchedule.iftar);
 }
 
-export function selectFastingDays(
-  state: RootState,
-): Record<IsoDate, FastingDay> {
+function selectFastingDays(state: RootState): Record<IsoDate, FastingDay> {
   return selectRows(state, fastingDaysTable);
 }
 
 export function selectFastStatus(state: RootState, date: IsoDate): FastStatus {
   return selectRow(state, fastingDaysTable, date)?.status ?? 'unmarked';
 }
+
+/** Returns the same reference until a status of `month` changes, also across reloads. */
+export const selectMonthStatuses = createSelector(
+  [selectFastingDays, (_: RootState, month: IsoMonth) => month],
+  (days, month): Record<IsoDate, FastStatus> =>
+    Object.fromEntries(
+      listDatesOfMonth(month).map(date => [
+        date,
+        days[date]?.status ?? 'unmarked',
+      ]),
+    ),
+  {
+    memoize: lruMemoize,
+    memoizeOptions: { resultEqualityCheck: shallowEqual },
+  },
+);
 
 export function selectOwedDayCount(state: RootState): number {
   return selectDocument(state, owedFastsDocument).dayCount;

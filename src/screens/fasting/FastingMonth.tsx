@@ -5,11 +5,11 @@ import { selectHijriConfig } from '../../calendar/selectors';
 import { LogMonth } from '../../components/dailyLog/LogMonth';
 import { selectCityDate } from '../../prayer/selectors';
 import { isRamadanDate } from '../../ramadan/phase';
-import { selectFastingDays } from '../../ramadan/selectors';
+import { selectMonthStatuses } from '../../ramadan/selectors';
 import { fastingDaysTable } from '../../ramadan/tables';
 import { useAppSelector } from '../../state/hooks';
 import { SPACING } from '../../theme/tokens';
-import { listDatesOfMonth, toIsoMonth, type IsoDate } from '../../time/isoDate';
+import { toIsoMonth, type IsoDate } from '../../time/isoDate';
 import { getStatusLabel } from './statusLabel';
 import { StatusLegend } from './StatusLegend';
 import { StatusMark, type MarkKind } from './StatusMark';
@@ -19,12 +19,12 @@ export function FastingMonth(): ReactElement {
   const { t } = useTranslation();
   const today = useAppSelector(selectCityDate);
   const config = useAppSelector(selectHijriConfig);
-  const days = useAppSelector(selectFastingDays);
   const [month, setMonth] = useState(toIsoMonth(today));
   const [editedDate, setEditedDate] = useState<IsoDate | null>(null);
+  const statuses = useAppSelector(state => selectMonthStatuses(state, month));
 
   function getMarkKind(date: IsoDate): MarkKind {
-    const status = days[date]?.status ?? 'unmarked';
+    const status = statuses[date];
     return status === 'unmarked' && isRamadanDate(date, config)
       ? 'ramadan'
       : status;
@@ -51,7 +51,7 @@ export function FastingMonth(): ReactElement {
         getDayLabel={getDayLabel}
         renderDayContent={date => <StatusMark kind={getMarkKind(date)} />}
       />
-      <StatusLegend visibleKinds={listDatesOfMonth(month).map(getMarkKind)} />
+      <StatusLegend visibleKinds={Object.keys(statuses).map(getMarkKind)} />
       {editedDate !== null && (
         <StatusSheet date={editedDate} onClose={() => setEditedDate(null)} />
       )}

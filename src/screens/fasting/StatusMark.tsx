@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Icon } from '../../components/ui/Icon';
 import type { FastStatus } from '../../ramadan/tables';
@@ -11,7 +11,11 @@ const MARK_SIZE = 14;
 export type MarkKind = FastStatus | 'ramadan';
 
 /** Kinds differ by shape, so that they do not depend on color. */
-export function StatusMark({ kind }: { kind: MarkKind }): ReactElement {
+export const StatusMark = memo(function StatusMarkContent({
+  kind,
+}: {
+  kind: MarkKind;
+}): ReactElement {
   const styles = useStyles();
   return (
     <View style={styles.mark}>
@@ -25,7 +29,7 @@ export function StatusMark({ kind }: { kind: MarkKind }): ReactElement {
       {kind === 'ramadan' && <View style={styles.dot} />}
     </View>
   );
-}
+});
 
 const useStyles = createThemedStyles(colors => ({
   mark: {
