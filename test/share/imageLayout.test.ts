@@ -1,5 +1,5 @@
 import { LANGUAGES } from '../../src/i18n/language';
-import { BUILT_IN_BUNDLE } from '../../src/library/builtInBundle';
+import { BUILT_IN_BUNDLE } from '../../dev/node/dataFiles';
 import {
   calculateFontSize,
   SIGNATURE_AREA,

@@ -2,7 +2,7 @@ import { fireEvent, render, screen } from '@testing-library/react-native';
 import { PixelRatio } from 'react-native';
 import { Provider } from 'react-redux';
 import { QuoteImage } from '../../../src/components/share/QuoteImage';
-import { BUILT_IN_BUNDLE } from '../../../src/library/builtInBundle';
+import { BUILT_IN_BUNDLE } from '../../../dev/node/dataFiles';
 import { BACKGROUNDS } from '../../../src/share/backgrounds';
 import { TEXT_AREA } from '../../../src/share/imageLayout';
 import { createShareContent } from '../../../src/share/shareContent';
