@@ -6,7 +6,6 @@
 - { source: '2:152', moods: [gratitude, loneliness, peace], daily: true }
 - { source: '2:153', moods: [patience, anxiety, weariness], daily: true }
 - { source: '2:155-157', moods: [grief, patience, sadness] }
-- { source: '2:163', moods: [], daily: true }
 - { source: '2:172', moods: [gratitude], daily: true }
 - { source: '2:177', moods: [patience], premium: true }
 - { source: '2:183', moods: [] }

@@ -1,4 +1,3 @@
-- { source: '10:25', moods: [peace] }
 - { source: '10:26', moods: [hope], premium: true }
 - { source: '10:56', moods: [grief] }
 - { source: '10:58', moods: [gratitude], daily: true }

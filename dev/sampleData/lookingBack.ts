@@ -38,7 +38,7 @@ export const SAMPLE_HISTORY = {
       ['anxiety', 'quran-2-153'],
       ['hope', 'quran-16-40'],
     ),
-    createSampleDrawDay('2027-01-08', ['peace', 'quran-10-25']),
+    createSampleDrawDay('2027-01-08', ['peace', 'quran-89-27-30']),
     createSampleDrawDay('2027-01-10', ['sadness', 'quran-3-139']),
     createSampleDrawDay('2027-01-13', ['gratitude', 'quran-16-53']),
     createSampleDrawDay('2027-01-15', ['gratitude', 'quran-2-152']),

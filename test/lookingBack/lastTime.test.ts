@@ -44,7 +44,7 @@ test('the text on screen is not offered', async () => {
 
 test('a text saved a day after its draw does not belong to that mood', async () => {
   const favorites = [
-    { textId: 'quran-10-25', savedAt: '2027-01-09T12:00:00.000Z' },
+    { textId: 'quran-89-27-30', savedAt: '2027-01-09T12:00:00.000Z' },
   ];
   expect(
     await findLastTime({ ...SAMPLE_HISTORY, favorites }, 'peace'),

@@ -11,7 +11,7 @@ export const FIXTURE_PATH = 'test/fixtures/widget-snapshot.json';
 const DATE = '2027-01-12';
 
 /** A fixed selection, so that adding a verse to the library does not change the fixture. */
-const VERSE_SOURCES = ['1:5', '2:152', '2:153', '2:163'];
+const VERSE_SOURCES = ['1:5', '2:152', '2:153', '55:78'];
 
 /** Returns the JSON that the app writes for Istanbul on DATE. */
 export function buildFixtureJson(): string {
