@@ -25,6 +25,9 @@ export interface CityRecord extends NamedRecord, Coordinates {
   log10Population: number;
 }
 
+/** Sovereignty over these regions is disputed, so their cities show no country. */
+const UNLABELLED_REGIONS = new Set(['Jerusalem', 'Judea and Samaria Area']);
+
 export function parseNames({ names }: NamedRecord): Record<Language, string> {
   const [tr, en = tr, de = tr] = names.split('|');
   return { tr, en, de };
@@ -33,7 +36,10 @@ export function parseNames({ names }: NamedRecord): Record<Language, string> {
 export function toCity(record: CityRecord, language: Language): City {
   const { lat, lng, region } = record;
   const names = parseNames(record);
-  const areaNames = [parseNames(region), parseNames(region.country)];
+  const regionNames = parseNames(region);
+  const areaNames = UNLABELLED_REGIONS.has(regionNames.en)
+    ? []
+    : [regionNames, parseNames(region.country)];
   return {
     id: `${names.en}:${lat}:${lng}`,
     name: names[language],

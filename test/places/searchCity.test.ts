@@ -155,3 +155,8 @@ test('results never repeat an id', () => {
     }),
   );
 });
+
+test('Jerusalem is listed without a country', () => {
+  const [jerusalem] = cityList.search('Kudüs', 'tr');
+  expect(jerusalem).toMatchObject({ name: 'Kudüs', areaLabels: { tr: '' } });
+});

@@ -14,7 +14,7 @@ export function CityRow({ city, ...rowProps }: CityRowProps): ReactElement {
   return (
     <Row
       title={getCityName(city, language)}
-      subtitle={city.areaLabels?.[language]}
+      subtitle={city.areaLabels?.[language] || undefined}
       trailing={null}
       {...rowProps}
     />
