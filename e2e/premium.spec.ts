@@ -2,7 +2,7 @@ import { EXHAUSTED_DRAW_STATE } from '../dev/sampleData/draws';
 import { expect, test } from './support/fixtures';
 
 const getEmailField = page =>
-  page.getByRole('textbox', { name: 'E-mail (optional)' });
+  page.getByRole('textbox', { name: 'Email (optional)' });
 
 test('the paywall shows both plans and the computed saving', async ({
   app,
@@ -136,7 +136,7 @@ test('the management link opens the store page', async ({ app, page }) => {
   );
 });
 
-for (const name of ['Privacy', 'Terms']) {
+for (const name of ['Privacy', 'Terms of use']) {
   test(`the paywall links to ${name}`, async ({ app, page }) => {
     await app.open('premium');
     await page.getByRole('link', { name }).click();
