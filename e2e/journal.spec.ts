@@ -176,7 +176,7 @@ test('a paste too large for a draft is refused with a message', async ({
   await app.open('journal/new');
   await getBodyField(page).fill('Typed');
   await page.keyboard.insertText('word '.repeat(21_000));
-  await expect(page.getByRole('alert')).toContainText('was not pasted');
+  await expect(page.getByRole('alert')).toContainText('too long to paste');
   await expect(getBodyField(page)).toHaveValue('Typed');
 });
 

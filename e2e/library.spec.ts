@@ -67,7 +67,7 @@ test('a hadith found by reference says that a model translated it', async ({
 test('a Premium text is locked for a free user', async ({ app, page }) => {
   await app.open('moods');
   await searchLibrary({ app, page }, premiumVerse.source);
-  await page.getByRole('button', { name: 'Opens with Premium' }).click();
+  await page.getByRole('button', { name: 'Unlock with Premium' }).click();
   await expect(app.getButton('See Premium')).toBeVisible();
   await expect(page.getByText(premiumVerse.translations.en)).toHaveCount(0);
 });

@@ -71,7 +71,7 @@ test('a double tap on a mood draws once', async ({ app }) => {
   await app.getButton('Another').waitFor();
   await app.waitUntilIdle();
   await app.getButton('Back').click();
-  await expect(app.getText('2 free draws left today')).toBeVisible();
+  await expect(app.getText('2 free check-ins left today')).toBeVisible();
 });
 
 test('a mood tap shows a text when storage is full', async ({ app, page }) => {

@@ -69,7 +69,9 @@ test('C14: a denied location permission leads to the search', async ({
 }) => {
   await openCityStep(app, { controls: { location: { permission: 'denied' } } });
   await app.getButton('Use my location').click();
-  await expect(page.getByText('no access to your location')).toBeVisible();
+  await expect(
+    page.getByText('does not have access to your location'),
+  ).toBeVisible();
   await expect(page.getByRole('searchbox')).toBeFocused();
 });
 

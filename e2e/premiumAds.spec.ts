@@ -49,7 +49,7 @@ for (const path of ['today', 'calendar']) {
     page,
   }) => {
     await app.open(path);
-    await expect(getAdBanner(page)).toContainText('May ads be personalised?');
+    await expect(getAdBanner(page)).toContainText('Allow personalized ads?');
     await expect(page.getByText('Ad placeholder')).toHaveCount(0);
     await expect(page.getByRole('dialog')).toHaveCount(0);
   });
@@ -74,7 +74,7 @@ test('consent can be withdrawn in Settings', async ({ app, page }) => {
   await expect(getAdBanner(page)).toContainText('with an identifier');
   await app.restart('settings');
   await page
-    .getByRole('switch', { name: 'Personalised ads', checked: true })
+    .getByRole('switch', { name: 'Personalized ads', checked: true })
     .click();
   await app.waitUntilIdle();
   await app.restart('calendar');

@@ -147,7 +147,7 @@ test('day 7 leads to the ending', async ({ app, page }) => {
 
 test('a completed program restarts at day 1', async ({ app, page }) => {
   await openGratitude({ app, page }, createScenario(7));
-  await app.getButton('Start again').click();
+  await app.getButton('Start over').click();
   await app.getButton('Go back to day 1').click();
   await expect(
     page.getByRole('heading', { name: 'Start counting' }),
