@@ -97,7 +97,7 @@ test('a failed share says what to do and can be retried', async ({
 }) => {
   await openDailyMessage(app, { outcome: 'failed' });
   await app.getButton('Share image').click();
-  await expect(page.getByText('Free some space')).toBeVisible();
+  await expect(page.getByText('Free up some space')).toBeVisible();
 
   await app.setControl('share', { outcome: 'shared' });
   expect((await downloadImage({ app, page })).width).toBe(1080);
@@ -109,7 +109,7 @@ test('a locked background can be previewed, and sharing it opens the paywall', a
 }) => {
   await openDailyMessage(app);
   await page
-    .getByRole('radio', { name: 'Night sky, opens with Premium' })
+    .getByRole('radio', { name: 'Night sky, unlock with Premium' })
     .check();
   await app.getButton('WhatsApp').click();
 
