@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from '../components/ui/Icon';
 import { Text } from '../components/ui/Text';
-import { Touchable } from '../components/ui/Touchable';
+import { TAB_ROLE, Touchable } from '../components/ui/Touchable';
 import { createThemedStyles } from '../theme/theme';
 import { RADIUS, SHADOWS, SPACING } from '../theme/tokens';
 import type { TabParamList } from './routes';
@@ -50,7 +50,7 @@ export function TabBar({
           return (
             <Touchable
               key={route.key}
-              role="tab"
+              role={TAB_ROLE}
               aria-selected={isSelected}
               accessibilityShowsLargeContentViewer
               accessibilityLargeContentTitle={t(labelKey)}

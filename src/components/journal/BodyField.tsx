@@ -3,8 +3,8 @@ import { useWindowDimensions, View } from 'react-native';
 import { MAX_BODY_LENGTH } from '../../journal/entryText';
 import { createThemedStyles } from '../../theme/theme';
 import { RADIUS, SPACING, TYPOGRAPHY } from '../../theme/tokens';
+import { FieldMessage } from '../ui/FieldMessage';
 import { useFontScale } from '../ui/fontScale';
-import { Text } from '../ui/Text';
 import { Input, type TextFieldProps } from '../ui/TextField';
 import { useLengthLimit } from './useLengthLimit';
 
@@ -37,7 +37,6 @@ export function BodyField({
   const [isFocused, setIsFocused] = useState(false);
   const limit = useLengthLimit(value, MAX_BODY_LENGTH, onChangeText);
   const hasError = limit.error !== undefined;
-  const message = limit.error ?? limit.hint;
   return (
     <View
       style={[
@@ -60,17 +59,11 @@ export function BodyField({
         style={[styles.input, { height, lineHeight }]}
         {...inputProps}
       />
-      {message !== undefined && (
-        <Text
-          role={hasError ? 'alert' : undefined}
-          variant="footnote"
-          color={hasError ? 'error' : 'secondaryText'}
-          tabular
-          style={styles.message}
-        >
-          {message}
-        </Text>
-      )}
+      <FieldMessage
+        hint={limit.hint}
+        error={limit.error}
+        style={styles.message}
+      />
     </View>
   );
 }

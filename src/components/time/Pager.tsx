@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../ui/IconButton';
+import { LiveText } from '../ui/LiveText';
 import { Text } from '../ui/Text';
 
 interface PagerProps {
@@ -32,10 +33,10 @@ export function Pager({
         disabled={!hasPrevious}
         onPress={() => onStep(-1)}
       />
-      <View aria-live="polite" style={styles.labels}>
-        <Text role="heading" variant="headline" align="center">
+      <View style={styles.labels}>
+        <LiveText role="heading" variant="headline" align="center">
           {title}
-        </Text>
+        </LiveText>
         {subtitle !== undefined && (
           <Text variant="footnote" color="secondaryText" align="center">
             {subtitle}

@@ -4,6 +4,7 @@ import { createThemedStyles } from '../../theme/theme';
 import { RADIUS, SPACING } from '../../theme/tokens';
 import { useIsLargeText } from './fontScale';
 import { Icon } from './Icon';
+import { LiveText } from './LiveText';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -37,13 +38,12 @@ export function Notice({
         />
       )}
       <View style={styles.content}>
-        <Text
+        <LiveText
           role={tone === 'error' ? 'alert' : undefined}
-          aria-live="polite"
           variant="callout"
         >
           {message}
-        </Text>
+        </LiveText>
         {actions && (
           <View style={styles.actions}>
             {actions.map(({ label, onPress }) => (

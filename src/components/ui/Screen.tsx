@@ -62,6 +62,7 @@ export function Screen({
             ref={scrollRef}
             tabIndex={0}
             keyboardShouldPersistTaps="handled"
+            keyboardDismissMode="interactive"
             contentContainerStyle={[
               styles.scrollContent,
               { paddingBottom: contentBottom },

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { createThemedStyles } from '../../theme/theme';
 import { RADIUS, SPACING } from '../../theme/tokens';
 import { IconButton } from './IconButton';
+import { LiveText } from './LiveText';
 import { Text } from './Text';
 
 interface StepperRowProps {
@@ -44,8 +45,7 @@ export function StepperRow({
           disabled={!canDecrease}
           onPress={() => onStep(-1)}
         />
-        <Text
-          aria-live="polite"
+        <LiveText
           variant="callout"
           weight="600"
           align="center"
@@ -53,7 +53,7 @@ export function StepperRow({
           style={styles.value}
         >
           {valueLabel}
-        </Text>
+        </LiveText>
         <IconButton
           icon="plus"
           color="accent"

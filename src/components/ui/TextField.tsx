@@ -6,6 +6,7 @@ import {
   useColors,
 } from '../../theme/theme';
 import { RADIUS, SPACING, TYPOGRAPHY } from '../../theme/tokens';
+import { FieldMessage } from './FieldMessage';
 import { useFontScale } from './fontScale';
 import { Text } from './Text';
 
@@ -55,7 +56,6 @@ export function TextField({
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
   const hasError = error !== undefined;
-  const message = error ?? hint;
   return (
     <View style={styles.field}>
       {!hideLabel && (
@@ -86,15 +86,7 @@ export function TextField({
         />
         {trailing}
       </View>
-      {message !== undefined && (
-        <Text
-          role={hasError ? 'alert' : undefined}
-          variant="footnote"
-          color={hasError ? 'error' : 'secondaryText'}
-        >
-          {message}
-        </Text>
-      )}
+      <FieldMessage hint={hint} error={error} />
     </View>
   );
 }

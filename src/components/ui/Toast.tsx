@@ -8,9 +8,10 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 import { createThemedStyles } from '../../theme/theme';
 import { GUTTER, RADIUS, SHADOWS, SPACING } from '../../theme/tokens';
+import { announceMessage } from './announceMessage';
 import { Text } from './Text';
 
 const BASE_DURATION_MS = 2000;
@@ -35,7 +36,7 @@ export function ToastProvider({
 
   const showToast = useCallback((message: string) => {
     setToast({ message });
-    AccessibilityInfo.announceForAccessibility(message);
+    announceMessage(message);
   }, []);
 
   useEffect(() => {

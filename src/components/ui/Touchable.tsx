@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import {
+  Platform,
   Pressable,
   StyleSheet,
   type PressableProps,
@@ -7,6 +8,9 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { MIN_TOUCH_SIZE } from '../../theme/tokens';
+
+/** VoiceOver has no trait for a tab, and would read one as plain text. */
+export const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 export interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;

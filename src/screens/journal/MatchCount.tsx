@@ -1,7 +1,7 @@
 import { useDeferredValue, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Text } from '../../components/ui/Text';
+import { LiveText } from '../../components/ui/LiveText';
 import { filterEntries, parseSearchTerms } from '../../journal/search';
 import { selectEntries } from '../../journal/selectors';
 import type { EntryType } from '../../journal/tables';
@@ -29,14 +29,9 @@ export function MatchCount({ type, query }: MatchCountProps): ReactElement {
     [entries, type, deferredQuery],
   );
   return (
-    <Text
-      aria-live="polite"
-      variant="footnote"
-      color="secondaryText"
-      style={styles.count}
-    >
+    <LiveText variant="footnote" color="secondaryText" style={styles.count}>
       {count === null ? NO_BREAK_SPACE : t('journal.entryCount', { count })}
-    </Text>
+    </LiveText>
   );
 }
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { TextList } from '../../components/library/TextList';
 import { EmptyState } from '../../components/ui/EmptyState';
-import { Text } from '../../components/ui/Text';
+import { LiveText } from '../../components/ui/LiveText';
 import { selectSearchResultIds } from '../../library/search';
 import { useAppSelector } from '../../state/hooks';
 import { GUTTER, SPACING } from '../../theme/tokens';
@@ -37,14 +37,14 @@ export const SearchResults = memo(function SearchResultsContent({
   }
   return (
     <>
-      <Text
+      <LiveText
         role="status"
         variant="footnote"
         color="secondaryText"
         style={styles.count}
       >
         {t('library.search.resultCount', { count: textIds.length })}
-      </Text>
+      </LiveText>
       <TextList listRef={listRef} textIds={textIds} />
     </>
   );

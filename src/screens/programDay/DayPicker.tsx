@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Text } from '../../components/ui/Text';
-import { Touchable } from '../../components/ui/Touchable';
+import { TAB_ROLE, Touchable } from '../../components/ui/Touchable';
 import type { DayStatus } from '../../programs/progress';
 import type { ProgramDay } from '../../programs/selectors';
 import type { ColorName } from '../../theme/colors';
@@ -36,7 +36,7 @@ export function DayPicker({
         return (
           <Touchable
             key={dayIndex}
-            role="tab"
+            role={TAB_ROLE}
             aria-label={t(`programs.spokenDay.${status}`, { dayIndex })}
             aria-selected={isSelected}
             onPress={() => onSelect(dayIndex)}
