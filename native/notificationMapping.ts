@@ -72,12 +72,17 @@ export function toAndroidNotification(alert: ScheduledAlert): Notification {
 
 export function toIosNotification(alert: ScheduledAlert): Notification {
   const { body, channel, id, title } = alert;
+  const isTimeSensitive = channel === 'prayer' || channel === 'suhoor';
   return {
     id,
     title,
     body,
     data: { alert: JSON.stringify(alert) },
-    ios: getSoundOptions(channel),
+    ios: {
+      ...getSoundOptions(channel),
+      // Otherwise iOS may hold the alert for its Scheduled Summary.
+      interruptionLevel: isTimeSensitive ? 'timeSensitive' : 'active',
+    },
   };
 }
 

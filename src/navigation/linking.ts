@@ -2,6 +2,7 @@ import {
   getStateFromPath,
   type LinkingOptions,
 } from '@react-navigation/native';
+import { Linking } from 'react-native';
 import { LINK_PATHS, LINK_PREFIX, type LinkPath } from '../services/links';
 import type { RootStackParamList } from './routes';
 
@@ -14,6 +15,8 @@ function parseLinkPath(path: string): LinkPath | undefined {
 
 export const linking: LinkingOptions<RootStackParamList> = {
   prefixes: [LINK_PREFIX],
+  // The default times out after 150 ms, which loses a widget's link on a slow cold start.
+  getInitialURL: () => Linking.getInitialURL(),
   config: {
     initialRouteName: 'Tabs',
     screens: {

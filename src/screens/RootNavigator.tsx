@@ -60,6 +60,8 @@ export function RootNavigator({
       <Stack.Navigator
         screenOptions={{
           headerShown: false,
+          // iOS 26 would go back on any swipe, including those that turn a month.
+          fullScreenGestureEnabled: false,
           animation: isMotionReduced ? 'fade' : 'default',
         }}
       >

@@ -41,9 +41,9 @@ export function formatDate(
   const cacheKey = `${locale.tag} ${style}`;
   let formatter = dateFormatters.get(cacheKey);
   if (!formatter) {
-    formatter = new Intl.DateTimeFormat(locale.tag, {
+    // Some regions (SA, TH, IR) default to another calendar. Hermes on iOS reads it from the tag.
+    formatter = new Intl.DateTimeFormat(`${locale.tag}-u-ca-gregory`, {
       ...DATE_STYLES[style],
-      // Some regions (SA, TH, IR) default to another calendar.
       calendar: 'gregory',
       timeZone: 'UTC',
     });

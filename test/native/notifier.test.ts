@@ -103,6 +103,18 @@ test.each([
   expect(nativeModule.triggers[0].notification.ios.sound).toBe(expected);
 });
 
+test.each([
+  ['prayer', 'timeSensitive'],
+  ['suhoor', 'timeSensitive'],
+  ['reminder', 'active'],
+])('on iOS channel %s has interruption level %s', async (channel, expected) => {
+  const { nativeModule, notifier } = loadModules('ios');
+  await notifier.schedule({ ...ALERT, channel });
+  expect(nativeModule.triggers[0].notification.ios.interruptionLevel).toBe(
+    expected,
+  );
+});
+
 test('Android receives the whole body as escaped HTML', async () => {
   const { nativeModule, notifier } = loadModules('android');
   await notifier.schedule({ ...ALERT, body: 'a <b> & c\nd' });
