@@ -1,5 +1,5 @@
 import { getEventsOnDate } from '../calendar/events';
-import { RAMADAN, toHijri } from '../calendar/hijri';
+import { isRamadanDate } from '../calendar/hijri';
 import { getTranslator } from '../i18n/i18n';
 import type { Language } from '../i18n/language';
 import type { ContentBundle } from '../library/bundleSchema';
@@ -48,10 +48,6 @@ export function hasEnabledAlert(settings: AlertSettings): boolean {
   );
 }
 
-function isInRamadan(day: PrayerDay, config: PrayerConfig): boolean {
-  return toHijri(day.date, config.hijri).month === RAMADAN;
-}
-
 function formatCityTime(at: Instant, { config, locale }: AlertInputs): string {
   return formatClockTime(at, config.city.timeZone, locale);
 }
@@ -75,7 +71,7 @@ function formatPrayerText(
   const { config, language, settings } = inputs;
   const t = getTranslator(language);
   const label = getPrayerLabel(t, prayer, config.method);
-  const isIftar = prayer === 'maghrib' && isInRamadan(day, config);
+  const isIftar = prayer === 'maghrib' && isRamadanDate(day.date, config.hijri);
   const titleKey = settings.notifyLeadMin === 0 ? 'prayerNow' : 'prayerSoon';
   const title = t(`alerts.notification.${titleKey}`, {
     name: isIftar ? t('prayer.iftar') : label,
@@ -109,7 +105,7 @@ function listPrayerAlerts(day: PrayerDay, inputs: AlertInputs): Alert[] {
 
 function listSuhoorAlerts(day: PrayerDay, inputs: AlertInputs): Alert[] {
   const { suhoorLeadMin } = inputs.settings;
-  if (suhoorLeadMin === null || !isInRamadan(day, inputs.config)) {
+  if (suhoorLeadMin === null || !isRamadanDate(day.date, inputs.config.hijri)) {
     return [];
   }
   const t = getTranslator(inputs.language);

@@ -127,3 +127,7 @@ export function findRamadanDates(
     config,
   );
 }
+
+export function isRamadanDate(date: IsoDate, config: HijriConfig): boolean {
+  return toHijri(date, config).month === RAMADAN;
+}

@@ -1,6 +1,6 @@
 import type { HijriConfig } from '../calendar/hijri';
+import { isRamadanDate } from '../calendar/hijri';
 import { countDaysBetween, type IsoDate } from '../time/isoDate';
-import { isRamadanDate } from './phase';
 import {
   FAST_STATUSES,
   MAX_OWED_DAY_COUNT,

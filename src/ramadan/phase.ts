@@ -1,6 +1,6 @@
 import {
+  isRamadanDate,
   findRamadanDates,
-  RAMADAN,
   toHijri,
   type HijriConfig,
 } from '../calendar/hijri';
@@ -50,10 +50,6 @@ export interface EidPhase {
 
 export type RamadanPhase =
   UpcomingPhase | ActivePhase | CompletedPhase | EidPhase;
-
-export function isRamadanDate(date: IsoDate, config: HijriConfig): boolean {
-  return toHijri(date, config).month === RAMADAN;
-}
 
 /** Returns consecutive days with `previousDay.maghrib <= now < nextDay.maghrib`. */
 function findSurroundingSunsets(

@@ -5,7 +5,7 @@ import {
   Rounding,
   type CalculationParameters,
 } from 'adhan';
-import { RAMADAN, toHijri, type HijriConfig } from '../../calendar/hijri';
+import { isRamadanDate, type HijriConfig } from '../../calendar/hijri';
 import type { City } from '../../services/geoService';
 import type { IsoDate } from '../../time/isoDate';
 import { DAY_MS, MINUTE_MS } from '../../time/units';
@@ -56,7 +56,7 @@ export function createAdhanParameters(
   const parameters = PARAMETER_FACTORIES[method]();
   parameters.madhab = madhab;
   parameters.rounding = Rounding.None;
-  if (method === 'ummalqura' && toHijri(date, hijri).month === RAMADAN) {
+  if (method === 'ummalqura' && isRamadanDate(date, hijri)) {
     parameters.ishaInterval = RAMADAN_ISHA_INTERVAL;
   }
   return parameters;

@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { isRamadanDate } from '../../calendar/hijri';
 import { selectHijriConfig } from '../../calendar/selectors';
 import { LogMonth } from '../../components/dailyLog/LogMonth';
 import { selectCityDate } from '../../prayer/selectors';
-import { isRamadanDate } from '../../ramadan/phase';
 import { selectMonthStatuses } from '../../ramadan/selectors';
 import { fastingDaysTable } from '../../ramadan/tables';
 import { useAppSelector } from '../../state/hooks';

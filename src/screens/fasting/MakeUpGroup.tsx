@@ -1,8 +1,8 @@
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Group } from '../../components/ui/Group';
+import { LiveText } from '../../components/ui/LiveText';
 import { Row } from '../../components/ui/Row';
-import { Text } from '../../components/ui/Text';
 import { selectMakeUpDayCount } from '../../ramadan/selectors';
 import { fastingDaysTable } from '../../ramadan/tables';
 import { useAppDispatch, useAppSelector } from '../../state/hooks';
@@ -49,15 +49,14 @@ function MakeUpCountRow(): ReactElement {
         <Row
           title={title}
           trailing={
-            <Text
+            <LiveText
               testID="make-up-day-count"
-              aria-live="polite"
               variant="title"
               color="accent"
               tabular
             >
-              {dayCount}
-            </Text>
+              {String(dayCount)}
+            </LiveText>
           }
         />
       );

@@ -7,6 +7,7 @@ import { useFastStatus } from '../../components/ramadan/useFastStatus';
 import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
 import { Icon } from '../../components/ui/Icon';
+import { LiveText } from '../../components/ui/LiveText';
 import { Text } from '../../components/ui/Text';
 import type { PrayerConfig, PrayerDay } from '../../prayer/types';
 import { isNonFastingDay } from '../../ramadan/eid';
@@ -91,9 +92,9 @@ function Summary({
 }): ReactElement {
   return (
     <View style={styles.summary}>
-      <Text role="heading" aria-live="polite" variant="title" maxScale={1.3}>
+      <LiveText role="heading" variant="title" maxScale={1.3}>
         {title}
-      </Text>
+      </LiveText>
       <Text variant="callout" tabular>
         {detail}
       </Text>

@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 import type { HijriConfig } from '../../calendar/hijri';
-import { isRamadanDate } from '../../ramadan/phase';
+import { isRamadanDate } from '../../calendar/hijri';
 import type { FastStatus } from '../../ramadan/tables';
 import type { IsoDate } from '../../time/isoDate';
 

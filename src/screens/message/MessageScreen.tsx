@@ -1,6 +1,7 @@
 import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, type ScrollView } from 'react-native';
+import { LockedText } from '../../components/library/LockedText';
 import { QuoteCard } from '../../components/library/QuoteCard';
 import { useLibraryText } from '../../components/library/useLibraryText';
 import { LastTimeCard } from '../../components/lookingBack/LastTimeCard';
@@ -11,7 +12,6 @@ import { selectCitation, selectMoodById } from '../../library/selectors';
 import type { StackScreenProps } from '../../navigation/routes';
 import { useAppSelector } from '../../state/hooks';
 import { AnotherButton } from './AnotherButton';
-import { LockedText } from './LockedText';
 import { MessageActions } from './MessageActions';
 import { MoodFollowUps } from './MoodFollowUps';
 import { MoodTags } from './MoodTags';
@@ -57,7 +57,7 @@ export function MessageScreen({
   if (isLocked) {
     return (
       <Screen title={t(`library.kinds.${text.kind}`)}>
-        <LockedText citation={citation} />
+        <LockedText title={citation} />
       </Screen>
     );
   }

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { LockedText } from '../../components/library/LockedText';
 import { useLibraryText } from '../../components/library/useLibraryText';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { Screen } from '../../components/ui/Screen';
@@ -10,7 +11,6 @@ import { useAppSelector } from '../../state/hooks';
 import { Composer } from './Composer';
 
 export function ShareComposerScreen({
-  navigation,
   route: { params },
 }: StackScreenProps<'ShareComposer'>): ReactElement {
   const { t } = useTranslation();
@@ -38,15 +38,7 @@ export function ShareComposerScreen({
   if (isLocked) {
     return (
       <Screen title={t('share.title')}>
-        <EmptyState
-          icon="lock"
-          title={t('library.locked.row')}
-          message={t('library.locked.message')}
-          action={{
-            label: t('library.locked.action'),
-            onPress: () => navigation.navigate('Paywall', { reason: 'texts' }),
-          }}
-        />
+        <LockedText title={t('library.locked.row')} />
       </Screen>
     );
   }

@@ -1,15 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState } from '../../components/ui/EmptyState';
+import { EmptyState } from '../ui/EmptyState';
 
-export function LockedText({ citation }: { citation: string }): ReactElement {
+export function LockedText({ title }: { title: string }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
     <EmptyState
       icon="lock"
-      title={citation}
+      title={title}
       message={t('library.locked.message')}
       action={{
         label: t('library.locked.action'),
