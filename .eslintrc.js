@@ -82,6 +82,20 @@ module.exports = {
         ],
       },
     },
+    {
+      files: ['src/**'],
+      rules: {
+        'no-restricted-syntax': [
+          'error',
+          {
+            selector:
+              'Identifier[name=/^(textTransform|to(Locale)?UpperCase)$/]',
+            message:
+              'Case mapping ignores the interface language and breaks Turkish İ; write the string as it is shown.',
+          },
+        ],
+      },
+    },
     { files: ['*.mts'], parser: '@typescript-eslint/parser' },
     { files: ['e2e/**'], env: { browser: true, node: true } },
     {

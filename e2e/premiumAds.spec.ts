@@ -55,7 +55,7 @@ for (const path of ['today', 'calendar']) {
   });
 }
 
-test('a refusal is stored and gives non-personalised ads', async ({
+test('a refusal is stored and gives non-personalized ads', async ({
   app,
   page,
 }) => {
@@ -64,7 +64,7 @@ test('a refusal is stored and gives non-personalised ads', async ({
   await app.waitUntilIdle();
   await app.restart('calendar');
   await expect(getAdBanner(page)).toHaveText(
-    'Ad placeholder: non-personalised',
+    'Ad placeholder: non-personalized',
   );
 });
 
@@ -79,7 +79,7 @@ test('consent can be withdrawn in Settings', async ({ app, page }) => {
   await app.waitUntilIdle();
   await app.restart('calendar');
   await expect(getAdBanner(page)).toHaveText(
-    'Ad placeholder: non-personalised',
+    'Ad placeholder: non-personalized',
   );
 });
 

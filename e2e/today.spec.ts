@@ -72,3 +72,22 @@ test.describe('with a running clock', () => {
     await expect(page.getByRole('timer')).toHaveText('00:08:30');
   });
 });
+
+for (const [language, deviceLanguage, expectedLabel] of [
+  ['tr', 'en', 'İkindi'],
+  ['en', 'tr', 'Maghrib'],
+]) {
+  test(`C38: ${expectedLabel} keeps its letters when the device's language is ${deviceLanguage}`, async ({
+    app,
+    page,
+  }) => {
+    await app.open('today', {
+      language,
+      controls: { device: { languageCodes: [deviceLanguage] } },
+    });
+
+    await expect(page.getByRole('list')).toContainText(expectedLabel, {
+      useInnerText: true,
+    });
+  });
+}

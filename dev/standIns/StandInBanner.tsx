@@ -22,8 +22,8 @@ export function StandInBanner({
     <View style={styles.placeholder}>
       <Text variant="footnote" color="secondaryText" align="center">
         {personalized
-          ? 'Ad placeholder: personalised, with an identifier'
-          : 'Ad placeholder: non-personalised'}
+          ? 'Ad placeholder: personalized, with an identifier'
+          : 'Ad placeholder: non-personalized'}
       </Text>
     </View>
   );
