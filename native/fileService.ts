@@ -113,6 +113,7 @@ export const fileService: FileService = {
   },
 
   async deleteTemporaryFiles() {
+    // A file's age is negative if the clock was set back after it was written.
     await deleteSharedFiles(-Infinity);
     await deleteFile(PICKED_FILE_PATH);
   },

@@ -1,4 +1,5 @@
 import type { FileService } from '../../src/services/fileService';
+import { downloadFile } from './downloadFile';
 
 function pickFile(): Promise<File | undefined> {
   return new Promise(resolve => {
@@ -12,16 +13,9 @@ function pickFile(): Promise<File | undefined> {
 
 /** A download stands in for the share sheet. */
 export function createBrowserFileService(): FileService {
-  const objectUrls: string[] = [];
   return {
     async shareTextFile({ fileName, mimeType, chunks }) {
-      const link = document.createElement('a');
-      link.href = URL.createObjectURL(
-        new Blob([...chunks], { type: mimeType }),
-      );
-      link.download = fileName;
-      link.click();
-      objectUrls.push(link.href);
+      downloadFile(new Blob([...chunks], { type: mimeType }), fileName);
       return true;
     },
     async pickTextFile(maxBytes) {
@@ -34,7 +28,7 @@ export function createBrowserFileService(): FileService {
         : { status: 'read', text: await file.text() };
     },
     async deleteTemporaryFiles() {
-      objectUrls.splice(0).forEach(url => URL.revokeObjectURL(url));
+      // The browser keeps no copy of a downloaded or picked file.
     },
   };
 }

@@ -4,8 +4,8 @@ export type ProgressListener = (fraction: number) => void;
 export type AdvanceProgress = (rowCount: number) => Promise<void>;
 
 /**
- * Tracks work over all items of `rowLists`. The returned function reports
- * `rowCount` more rows as processed, then yields so that the screen can render.
+ * Tracks work over all items of `rowLists`. The returned function counts `rowCount`
+ * more rows as processed. After each `onProgress` call it yields, so the screen can render.
  */
 export function createProgressTracker(
   rowLists: readonly (readonly unknown[])[],

@@ -15,6 +15,10 @@ import {
 test.each([
   ['a byte order mark', `\uFEFF${EXPORT_FIXTURE}`],
   ['CRLF line endings', EXPORT_FIXTURE.replaceAll('\n', '\r\n')],
+  [
+    'UTC offsets',
+    EXPORT_FIXTURE.replaceAll('T09:00:00.000Z', 'T14:30:00+05:30'),
+  ],
   ['no whitespace', JSON.stringify(JSON.parse(EXPORT_FIXTURE))],
   ['tab indentation', JSON.stringify(JSON.parse(EXPORT_FIXTURE), null, '\t')],
 ])('a file with %s parses like the original', async (_, text) => {

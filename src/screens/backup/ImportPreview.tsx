@@ -1,5 +1,6 @@
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { ScrollView } from 'react-native';
 import { applyImport, type ImportFailure } from '../../backup/importData';
 import {
   countRows,
@@ -35,6 +36,7 @@ export function ImportPreview({
   const [includesSettings, setIncludesSettings] = useState(false);
   const [progress, setProgress] = useState<number>();
   const [failure, setFailure] = useState<ImportFailure>();
+  const scrollRef = useRef<ScrollView>(null);
   const dataPlan = omitSettings(plan);
   const selectedPlan = includesSettings ? plan : dataPlan;
   const isImporting = progress !== undefined;
@@ -47,19 +49,42 @@ export function ImportPreview({
     );
     setProgress(undefined);
     setFailure(importFailure);
-    if (!importFailure) {
+    if (importFailure) {
+      scrollRef.current?.scrollTo({ y: 0, animated: false });
+    } else {
       // `t` is bound to the language from before the import.
       showToast(i18n.t('backup.import.finished'));
       onClose();
     }
   }
 
+  const footer = (
+    <>
+      {isImporting && (
+        <ProgressStatus
+          label={t('backup.import.importing')}
+          fraction={progress}
+        />
+      )}
+      <Button
+        label={t('backup.preview.confirm')}
+        busy={isImporting}
+        disabled={!hasChanges(countRows(selectedPlan))}
+        onPress={startImport}
+      />
+    </>
+  );
+
   return (
-    <Screen title={t('backup.preview.title')}>
+    <Screen
+      title={t('backup.preview.title')}
+      footer={footer}
+      scrollRef={scrollRef}
+    >
+      {failure && <ImportFailureNotice failure={failure} />}
       {!hasChanges(countRows(dataPlan)) && (
         <Notice message={t('backup.preview.nothingNew')} />
       )}
-      <PlanSummary plan={dataPlan} />
       {plan.unreadableCount > 0 && (
         <Notice
           tone="warning"
@@ -78,21 +103,13 @@ export function ImportPreview({
           />
         </Group>
       )}
-      {failure && <ImportFailureNotice failure={failure} />}
+      <PlanSummary plan={dataPlan} />
       <Button
-        label={t('backup.preview.confirm')}
-        busy={isImporting}
-        disabled={!hasChanges(countRows(selectedPlan))}
-        onPress={startImport}
+        variant="plain"
+        label={t('common.cancel')}
+        disabled={isImporting}
+        onPress={onClose}
       />
-      {isImporting ? (
-        <ProgressStatus
-          label={t('backup.import.importing')}
-          fraction={progress}
-        />
-      ) : (
-        <Button variant="plain" label={t('common.cancel')} onPress={onClose} />
-      )}
     </Screen>
   );
 }

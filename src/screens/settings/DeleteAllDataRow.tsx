@@ -3,13 +3,13 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { deleteAllData, type DeleteResult } from '../../backup/deleteAllData';
-import { Button } from '../../components/ui/Button';
-import { ConfirmSheet } from '../../components/ui/ConfirmSheet';
 import { Notice } from '../../components/ui/Notice';
 import { Row } from '../../components/ui/Row';
+import { Sheet } from '../../components/ui/Sheet';
 import { useAppDispatch } from '../../state/hooks';
 import { ALL_TABLES } from '../../store/tables';
 import { SPACING } from '../../theme/tokens';
+import { DeleteConfirmation } from './DeleteConfirmation';
 
 type Status = 'idle' | 'confirming' | 'deleting' | DeleteResult;
 
@@ -20,8 +20,12 @@ export function DeleteAllDataRow(): ReactElement {
   const [status, setStatus] = useState<Status>('idle');
   const isDeleting = status === 'deleting';
 
-  function openBackup(): void {
+  function closeSheet(): void {
     setStatus('idle');
+  }
+
+  function openBackup(): void {
+    closeSheet();
     navigation.navigate('Backup');
   }
 
@@ -44,22 +48,17 @@ export function DeleteAllDataRow(): ReactElement {
           <Notice tone="error" message={t(`backup.delete.${status}`)} />
         </View>
       )}
-      <ConfirmSheet
-        destructive
+      <Sheet
         visible={status === 'confirming'}
         title={t('backup.delete.title')}
-        message={t('backup.delete.message')}
-        confirmLabel={t('backup.delete.confirm')}
-        onConfirm={handleConfirm}
-        onClose={() => setStatus('idle')}
+        onClose={closeSheet}
       >
-        <Button
-          variant="tonal"
-          icon="share"
-          label={t('backup.delete.exportFirst')}
-          onPress={openBackup}
+        <DeleteConfirmation
+          onExport={openBackup}
+          onConfirm={handleConfirm}
+          onCancel={closeSheet}
         />
-      </ConfirmSheet>
+      </Sheet>
     </>
   );
 }
