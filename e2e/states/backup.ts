@@ -41,9 +41,10 @@ export const backupStates = [
   {
     name: 'backup-delete-confirmation',
     path: 'settings',
-    async prepare({ app, page, t }) {
+    async prepare({ app, t }) {
       await app.getButton(t('backup.delete.row')).click();
-      await page.getByRole('dialog').waitFor();
+      // A trial click only waits until the button is enabled.
+      await app.getButton(t('backup.delete.confirm')).click({ trial: true });
     },
   },
   {
