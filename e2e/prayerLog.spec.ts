@@ -1,3 +1,4 @@
+import { createSampleLogDay } from '../dev/sampleData/prayerLog';
 import { expect, test } from './support/fixtures';
 
 test('a prayer can be checked once its time has begun', async ({
@@ -50,9 +51,7 @@ test('a month that failed to load shows after a retry', async ({
 }) => {
   await app.open('times', {
     rows: {
-      prayerLog: [
-        { date: '2027-01-05', prayers: ['fajr', 'asr'], isExcused: false },
-      ],
+      prayerLog: [createSampleLogDay('2027-01-05', ['fajr', 'asr'])],
     },
   });
   await app.restart('times');

@@ -1,14 +1,16 @@
+import { createSampleLogDay } from '../../dev/sampleData/prayerLog';
+
 const ALL_PRAYERS = ['fajr', 'dhuhr', 'asr', 'maghrib', 'isha'];
 
 const prayerLog = [
-  { date: '2027-01-04', prayers: ALL_PRAYERS, isExcused: false },
-  { date: '2027-01-05', prayers: ['fajr', 'dhuhr'], isExcused: true },
-  { date: '2027-01-06', prayers: [], isExcused: true },
-  { date: '2027-01-07', prayers: [], isExcused: true },
-  { date: '2027-01-12', prayers: ['dhuhr', 'asr', 'isha'], isExcused: false },
-  { date: '2027-01-13', prayers: ALL_PRAYERS, isExcused: false },
-  { date: '2027-01-14', prayers: ALL_PRAYERS, isExcused: false },
-  { date: '2027-01-15', prayers: ['fajr', 'dhuhr'], isExcused: false },
+  createSampleLogDay('2027-01-04', ALL_PRAYERS),
+  createSampleLogDay('2027-01-05', ['fajr', 'dhuhr'], { isExcused: true }),
+  createSampleLogDay('2027-01-06', [], { isExcused: true }),
+  createSampleLogDay('2027-01-07', [], { isExcused: true }),
+  createSampleLogDay('2027-01-12', ['dhuhr', 'asr', 'isha']),
+  createSampleLogDay('2027-01-13', ALL_PRAYERS),
+  createSampleLogDay('2027-01-14', ALL_PRAYERS),
+  createSampleLogDay('2027-01-15', ['fajr', 'dhuhr']),
 ];
 
 export const prayerLogStates = [

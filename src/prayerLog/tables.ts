@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { PRAYER_NAMES } from '../prayer/types';
-import { isoDateSchema } from '../storage/fieldSchemas';
-import type { Table } from '../storage/table';
+import { isoDateSchema, timestampSchema } from '../storage/fieldSchemas';
+import { keepNewerRow, type Table } from '../storage/table';
 
 export const DAILY_PRAYERS = PRAYER_NAMES.filter(name => name !== 'sunrise');
 
@@ -10,6 +10,7 @@ const prayerLogDaySchema = v.object({
   date: isoDateSchema,
   prayers: v.array(v.picklist(DAILY_PRAYERS)),
   isExcused: v.boolean(),
+  updatedAt: timestampSchema,
 });
 
 export type DailyPrayer = (typeof DAILY_PRAYERS)[number];
@@ -20,15 +21,7 @@ export const prayerLogTable: Table<PrayerLogDay> = {
   loading: 'onDemand',
   schema: prayerLogDaySchema,
   getId: day => day.date,
-  // A union: on the day of a phone change, each phone holds some of the checks.
-  merge: (stored, imported) => ({
-    date: stored.date,
-    prayers: DAILY_PRAYERS.filter(
-      prayer =>
-        stored.prayers.includes(prayer) || imported.prayers.includes(prayer),
-    ),
-    isExcused: stored.isExcused || imported.isExcused,
-  }),
+  merge: keepNewerRow,
 };
 
 export const PRAYER_LOG_TABLES: Table[] = [prayerLogTable];

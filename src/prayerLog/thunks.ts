@@ -7,8 +7,21 @@ import {
   type PrayerLogDay,
 } from './tables';
 
-function createEmptyDay(date: IsoDate): PrayerLogDay {
-  return { date, prayers: [], isExcused: false };
+function updateDay(
+  date: IsoDate,
+  getChanges: (day: PrayerLogDay) => Partial<PrayerLogDay>,
+): WriteThunk {
+  return (dispatch, _, { services }) => {
+    const updatedAt = new Date(services.clock.now()).toISOString();
+    const emptyDay = { date, prayers: [], isExcused: false, updatedAt };
+    return dispatch(
+      updateRow(prayerLogTable, date, (day = emptyDay) => ({
+        ...day,
+        ...getChanges(day),
+        updatedAt,
+      })),
+    );
+  };
 }
 
 export function setPrayerChecked(
@@ -16,8 +29,7 @@ export function setPrayerChecked(
   prayer: DailyPrayer,
   isChecked: boolean,
 ): WriteThunk {
-  return updateRow(prayerLogTable, date, (day = createEmptyDay(date)) => ({
-    ...day,
+  return updateDay(date, day => ({
     prayers: DAILY_PRAYERS.filter(name =>
       name === prayer ? isChecked : day.prayers.includes(name),
     ),
@@ -26,8 +38,5 @@ export function setPrayerChecked(
 
 /** Keeps the day's checks, because an excuse can begin or end during a day. */
 export function setDayExcused(date: IsoDate, isExcused: boolean): WriteThunk {
-  return updateRow(prayerLogTable, date, (day = createEmptyDay(date)) => ({
-    ...day,
-    isExcused,
-  }));
+  return updateDay(date, () => ({ isExcused }));
 }

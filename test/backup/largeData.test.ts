@@ -1,5 +1,6 @@
 import { createSampleEntries } from '../../dev/sampleData/journal';
 import { createSampleDrawDay } from '../../dev/sampleData/lookingBack';
+import { createSampleLogDay } from '../../dev/sampleData/prayerLog';
 import { MAX_IMPORT_BYTES } from '../../src/backup/format';
 import { applyImport } from '../../src/backup/importData';
 import { MAX_BODY_LENGTH, MAX_TITLE_LENGTH } from '../../src/journal/entryText';
@@ -29,11 +30,7 @@ function startWithOneYearOfData() {
       moodDraws: dates.map(date =>
         createSampleDrawDay(date, ...Array(6).fill(['hope', 'quran-16-40'])),
       ),
-      prayerLog: dates.map(date => ({
-        date,
-        prayers: DAILY_PRAYERS,
-        isExcused: false,
-      })),
+      prayerLog: dates.map(date => createSampleLogDay(date, DAILY_PRAYERS)),
     },
   });
 }
