@@ -35,6 +35,7 @@
         <package android:name="com.whatsapp" />
     </queries>
 
+    <!-- largeHeap: an import holds its file about three times over in the Java heap. -->
     <application
         android:name=".MainApplication"
         android:allowBackup="true"
@@ -43,6 +44,7 @@
         android:hasFragileUserData="true"
         android:icon="@mipmap/ic_launcher"
         android:label="@string/app_name"
+        android:largeHeap="true"
         android:supportsRtl="false"
         android:theme="@style/AppTheme"
         android:usesCleartextTraffic="${usesCleartextTraffic}"
