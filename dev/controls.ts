@@ -1,5 +1,5 @@
 /** The settable state of one stand-in. The dev panel and tests both change it. */
-export interface Control<State extends object> {
+interface Control<State extends object> {
   get(): State;
   set(changes: Partial<State>): void;
   subscribe(listener: () => void): () => void;

@@ -8,7 +8,7 @@ import {
 } from '../time/isoDate';
 import type { CalendarSettings } from './tables';
 
-export const RAMADAN = 9;
+const RAMADAN = 9;
 
 const MONTHS_PER_YEAR = 12;
 const MEAN_MONTH_DAYS = 29.530588;

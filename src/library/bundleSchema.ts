@@ -189,7 +189,6 @@ export type ContentBundle = v.InferOutput<typeof bundleSchema>;
 export type Mood = v.InferOutput<typeof moodSchema>;
 export type LibraryText = v.InferOutput<typeof textSchema>;
 export type Supplication = v.InferOutput<typeof supplicationSchema>;
-export type DhikrPhrase = v.InferOutput<typeof dhikrPhraseSchema>;
 export type Program = v.InferOutput<typeof programSchema>;
 export type CalendarEvent = v.InferOutput<typeof eventSchema>;
 export type Helpline = v.InferOutput<typeof helplineSchema>;

@@ -9,10 +9,7 @@ import {
   type PrayerTime,
 } from './types';
 
-export function listPrayerTimes(
-  date: IsoDate,
-  config: PrayerConfig,
-): PrayerTime[] {
+function listPrayerTimes(date: IsoDate, config: PrayerConfig): PrayerTime[] {
   const day = calculatePrayerDay(date, config);
   return PRAYER_NAMES.map(name => ({ name, at: day[name], date }));
 }

@@ -32,7 +32,7 @@ export interface PrayerConfig extends PrayerSettings {
 }
 
 /** The rule that replaced a time which the sun does not give; see docs/prayer-times.md. */
-export type EstimateRule =
+type EstimateRule =
   | 'diyanetSummer'
   | 'minimumLength'
   | 'seventhOfNight'

@@ -1,5 +1,5 @@
 /** `inactive` is iOS's state under the app switcher or a system dialog. */
-export type AppState = 'active' | 'inactive' | 'background';
+type AppState = 'active' | 'inactive' | 'background';
 
 export interface DeviceInfo {
   appState: AppState;

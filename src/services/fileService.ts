@@ -1,4 +1,4 @@
-export interface OutgoingFile {
+interface OutgoingFile {
   fileName: string;
   mimeType: string;
   /** The text in order, split so that no native call carries all of it. */

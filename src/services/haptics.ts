@@ -1,4 +1,4 @@
-export type HapticEffect = 'tap' | 'success';
+type HapticEffect = 'tap' | 'success';
 
 export interface Haptics {
   play(effect: HapticEffect): void;

@@ -8,7 +8,7 @@ export const SHARE_APPS = ['instagram', 'whatsapp'] as const;
 export type ShareApp = (typeof SHARE_APPS)[number];
 export type ShareTarget = ShareApp | 'sheet';
 
-export interface ImageShareRequest {
+interface ImageShareRequest {
   /** A mounted, laid-out view that covers IMAGE_SIZE in physical pixels. */
   view: View;
   fileName: string;

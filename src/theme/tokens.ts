@@ -17,7 +17,7 @@ export const MIN_TOUCH_SIZE = 44;
 export const MOTION_DURATION_MS = 240;
 
 /** On tablets, content sits in a centred column of this width. */
-export const MAX_CONTENT_WIDTH = 600;
+const MAX_CONTENT_WIDTH = 600;
 
 export const CONTENT_COLUMN = {
   width: '100%',

@@ -18,14 +18,14 @@ export interface VerseEntry extends TimedEntry {
   source: string;
 }
 
-export interface VerseTimeline {
+interface VerseTimeline {
   link: string;
   /** Replaces a verse that does not fit the widget whole. */
   readPrompt: string;
   entries: VerseEntry[];
 }
 
-export interface TimeRow {
+interface TimeRow {
   label: string;
   time: string;
 }

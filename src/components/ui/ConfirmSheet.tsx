@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SPACING } from '../../theme/tokens';
@@ -14,8 +14,6 @@ interface ConfirmSheetProps {
   destructive?: boolean;
   onConfirm: () => void;
   onClose: () => void;
-  /** Shown between the message and the buttons. */
-  children?: ReactNode;
 }
 
 export function ConfirmSheet({
@@ -23,7 +21,6 @@ export function ConfirmSheet({
   confirmLabel,
   destructive = false,
   onConfirm,
-  children,
   ...sheetProps
 }: ConfirmSheetProps): ReactElement {
   const { t } = useTranslation();
@@ -32,7 +29,6 @@ export function ConfirmSheet({
       <Text color="secondaryText" style={styles.message}>
         {message}
       </Text>
-      {children}
       <Button
         label={confirmLabel}
         variant={destructive ? 'destructive' : 'filled'}

@@ -11,7 +11,7 @@ import {
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
-export type HeaderKind = 'tab' | 'stack' | 'modal';
+type HeaderKind = 'tab' | 'stack' | 'modal';
 
 interface ScreenHeaderProps {
   kind: HeaderKind;
