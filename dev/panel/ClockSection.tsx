@@ -4,6 +4,7 @@ import { Button } from '../../src/components/ui/Button';
 import { TextField } from '../../src/components/ui/TextField';
 import { selectCurrentMinute } from '../../src/state/deviceSlice';
 import { useAppSelector } from '../../src/state/hooks';
+import { isIsoDate } from '../../src/time/isoDate';
 import { DAY_MS, HOUR_MS, type Instant } from '../../src/time/units';
 import type { ClockState } from '../standIns/clock';
 import { PanelSection } from './PanelSection';
@@ -15,6 +16,11 @@ const JUMPS_MS = {
   '+1 h': HOUR_MS,
   '+1 d': DAY_MS,
 };
+
+/** Returns NaN for a date that is not ISO 8601, since 09.02.2027 is ambiguous. */
+function parseTimestamp(text: string): Instant {
+  return isIsoDate(text.slice(0, 10)) ? Date.parse(text) : NaN;
+}
 
 export function ClockSection({
   controls,
@@ -40,7 +46,9 @@ export function ClockSection({
         label="Date and time (Enter applies it)"
         placeholder={`${new Date(currentMinute).toISOString().slice(0, 16)}Z`}
         error={error}
-        onSubmitEditing={event => setClock(Date.parse(event.nativeEvent.text))}
+        onSubmitEditing={event =>
+          setClock(parseTimestamp(event.nativeEvent.text.trim()))
+        }
       />
       <View style={styles.buttons}>
         {Object.entries(JUMPS_MS).map(([label, jumpMs]) => (
