@@ -1,3 +1,8 @@
+/* Android's system font, so that layouts do not depend on a Linux host's fonts. */
+@import '@fontsource/roboto/400.css';
+@import '@fontsource/roboto/500.css';
+@import '@fontsource/roboto/700.css';
+
 @font-face {
   font-family: 'AmiriQuran-Regular';
   src: url('../../assets/fonts/AmiriQuran-Regular.ttf');
