@@ -165,3 +165,31 @@ test('an upcoming event opens its day', async ({ app, page }) => {
   await expect(getHeading(page, 'May 2027')).toBeInViewport();
   await expect(getHeading(page, 'Eid al-Adha')).toBeInViewport();
 });
+
+test("the holy night's row opens its day each time, whichever month was open", async ({
+  app,
+  page,
+}) => {
+  await app.open('calendar', { now: '2027-03-05T18:06+03:00' });
+
+  for (let visit = 0; visit < 2; visit += 1) {
+    await app.getButton('Next month').click();
+    await app.openTab('Today');
+    await app.getButton('Laylat al-Qadr Tonight, from sunset').click();
+
+    await expect(getSelectedDay(page)).toHaveAccessibleName(
+      /Today, 26 Ramadan/,
+    );
+  }
+});
+
+test('a resume returns from another month to today', async ({ app, page }) => {
+  await app.open('calendar');
+  await app.getButton('Next month').click();
+
+  await app.setControl('device', { appState: 'background' });
+  await app.setNow('2027-03-05T18:06+03:00');
+  await app.setControl('device', { appState: 'active' });
+
+  await expect(getSelectedDay(page)).toHaveAccessibleName(/Today, 26 Ramadan/);
+});

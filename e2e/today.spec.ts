@@ -91,3 +91,18 @@ for (const [language, deviceLanguage, expectedLabel] of [
     });
   });
 }
+
+test('a holy night shows as tonight from Maghrib until Fajr', async ({
+  app,
+}) => {
+  const row = app.getButton('Laylat al-Qadr Tonight');
+  await app.open('today', { city: 'berlin', now: '2027-03-05T21:00+01:00' });
+  await expect(row).toBeVisible();
+
+  await app.setNow('2027-03-06T04:48+01:00');
+  await expect(app.getText('00:01:00').first()).toBeVisible();
+  await expect(row).toBeVisible();
+
+  await app.setNow('2027-03-06T04:49+01:00');
+  await expect(app.getText('Laylat al-Qadr')).toBeHidden();
+});

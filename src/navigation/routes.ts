@@ -12,7 +12,7 @@ export type TabParamList = {
   Times: undefined;
   Journal: undefined;
   Programs: undefined;
-  Calendar: undefined;
+  Calendar: { date?: IsoDate } | undefined;
 };
 
 export type RootStackParamList = {

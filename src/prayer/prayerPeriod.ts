@@ -5,6 +5,7 @@ import { calculatePrayerDay } from './calculatePrayerDay';
 import {
   PRAYER_NAMES,
   type PrayerConfig,
+  type PrayerName,
   type PrayerPeriod,
   type PrayerTime,
 } from './types';
@@ -32,4 +33,9 @@ export function findPrayerPeriod(
   }
   const nextIndex = times.findIndex(time => time.at > now);
   return { previous: times[nextIndex - 1], next: times[nextIndex] };
+}
+
+/** True for the two periods between sunset and Fajr. */
+export function isNightPrayer(name: PrayerName): boolean {
+  return name === 'maghrib' || name === 'isha';
 }

@@ -67,3 +67,11 @@ export const selectPrayerPeriod = createSelector(
     memoizeOptions: { resultEqualityCheck: isSamePeriod },
   },
 );
+
+/** The date of the current prayer: the city's date, but the previous one until Fajr. */
+export function selectCurrentPrayerDate(state: RootState): IsoDate {
+  const today = selectCityDate(state);
+  const periodDate = selectPrayerPeriod(state)?.previous.date ?? today;
+  // At high latitudes, tomorrow's Fajr can precede midnight.
+  return periodDate < today ? periodDate : today;
+}

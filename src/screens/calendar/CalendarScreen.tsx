@@ -1,17 +1,20 @@
 import {
   useCallback,
   useDeferredValue,
+  useEffect,
   useRef,
-  useState,
   type ReactElement,
 } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
 import { AdBanner } from '../../components/premium/AdBanner';
+import { useDateSelection } from '../../components/time/useDateSelection';
 import { Button } from '../../components/ui/Button';
 import { Screen } from '../../components/ui/Screen';
 import { useReducedMotion } from '../../components/ui/useReducedMotion';
+import type { TabScreenProps } from '../../navigation/routes';
 import { selectCityDate } from '../../prayer/selectors';
+import { selectIsForeground } from '../../state/deviceSlice';
 import { useAppSelector } from '../../state/hooks';
 import type { IsoDate } from '../../time/isoDate';
 import { CalendarMonth } from './CalendarMonth';
@@ -19,28 +22,42 @@ import { DayDetails } from './DayDetails';
 import { SourceNote } from './SourceNote';
 import { UpcomingEvents } from './UpcomingEvents';
 
-export function CalendarScreen(): ReactElement {
+export function CalendarScreen({
+  navigation,
+  route,
+}: TabScreenProps<'Calendar'>): ReactElement {
   const { t } = useTranslation();
   const today = useAppSelector(selectCityDate);
+  const isForeground = useAppSelector(selectIsForeground);
   const isMotionReduced = useReducedMotion();
   const scrollRef = useRef<ScrollView>(null);
-  // `undefined` while today is selected, so that the selection follows it past midnight.
-  const [pinnedDate, setPinnedDate] = useState<IsoDate>();
-  const selectedDate = pinnedDate ?? today;
+  const [selectedDate, selectDate] = useDateSelection(today);
   // Laying out the Arabic supplication is slow, so the grid is drawn first.
   const detailsDate = useDeferredValue(selectedDate);
 
-  const handleSelectDate = useCallback(
-    (date: IsoDate) => setPinnedDate(date === today ? undefined : date),
-    [today],
-  );
   const handleJumpToDate = useCallback(
     (date: IsoDate) => {
-      handleSelectDate(date);
+      selectDate(date);
       scrollRef.current?.scrollTo({ y: 0, animated: !isMotionReduced });
     },
-    [handleSelectDate, isMotionReduced],
+    [selectDate, isMotionReduced],
   );
+
+  const requestedDate = route.params?.date;
+  useEffect(() => {
+    if (requestedDate !== undefined) {
+      handleJumpToDate(requestedDate);
+      // Cleared, so that the same date can be requested again.
+      navigation.setParams({ date: undefined });
+    }
+  }, [handleJumpToDate, navigation, requestedDate]);
+
+  // A holy night's alert carries no date, so the app must resume on today.
+  useEffect(() => {
+    if (!isForeground) {
+      handleJumpToDate(today);
+    }
+  }, [handleJumpToDate, isForeground, today]);
 
   return (
     <Screen
@@ -60,7 +77,7 @@ export function CalendarScreen(): ReactElement {
       <CalendarMonth
         today={today}
         selectedDate={selectedDate}
-        onSelectDate={handleSelectDate}
+        onSelectDate={selectDate}
       />
       <DayDetails date={detailsDate} isToday={detailsDate === today} />
       <UpcomingEvents today={today} onSelectDate={handleJumpToDate} />

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { isRamadanDate } from '../../calendar/hijri';
 import { selectHijriConfig } from '../../calendar/selectors';
 import { LogMonth } from '../../components/dailyLog/LogMonth';
+import { useDateSelection } from '../../components/time/useDateSelection';
 import { selectCityDate } from '../../prayer/selectors';
 import { selectMonthStatuses } from '../../ramadan/selectors';
 import { fastingDaysTable } from '../../ramadan/tables';
@@ -19,7 +20,7 @@ export function FastingMonth(): ReactElement {
   const { t } = useTranslation();
   const today = useAppSelector(selectCityDate);
   const config = useAppSelector(selectHijriConfig);
-  const [month, setMonth] = useState(toIsoMonth(today));
+  const [month, setMonth] = useDateSelection(toIsoMonth(today));
   const [editedDate, setEditedDate] = useState<IsoDate | null>(null);
   const statuses = useAppSelector(state => selectMonthStatuses(state, month));
 

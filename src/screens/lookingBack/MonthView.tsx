@@ -2,6 +2,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pager } from '../../components/time/Pager';
 import { SwipeArea } from '../../components/time/SwipeArea';
+import { useDateSelection } from '../../components/time/useDateSelection';
 import { Notice } from '../../components/ui/Notice';
 import { loadMonth, selectMonthSummary } from '../../lookingBack/monthSummary';
 import { selectFormatLocale } from '../../settings/selectors';
@@ -18,7 +19,7 @@ export function MonthView(): ReactElement {
   const dispatch = useAppDispatch();
   const locale = useAppSelector(selectFormatLocale);
   const today = useAppSelector(selectDeviceDate);
-  const [selectedDate, setSelectedDate] = useState(today);
+  const [selectedDate, setSelectedDate] = useDateSelection(today);
   const [hasLoadFailed, setHasLoadFailed] = useState(false);
   const month = toIsoMonth(selectedDate);
   const currentMonth = toIsoMonth(today);

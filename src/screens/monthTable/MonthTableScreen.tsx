@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { formatHijriMonthRange } from '../../calendar/format';
 import { findRamadanDates, toHijri } from '../../calendar/hijri';
 import { Pager } from '../../components/time/Pager';
+import { useDateSelection } from '../../components/time/useDateSelection';
 import { Chip, ChipGroup } from '../../components/ui/Chip';
 import { IconButton } from '../../components/ui/IconButton';
 import { Screen } from '../../components/ui/Screen';
@@ -29,7 +30,10 @@ export function MonthTableScreen({
   const today = useAppSelector(selectCityDate);
   const locale = useAppSelector(selectFormatLocale);
   const initialDate = params?.date ?? today;
-  const [month, setMonth] = useState(toIsoMonth(initialDate));
+  const [month, setMonth] = useDateSelection(
+    toIsoMonth(today),
+    toIsoMonth(initialDate),
+  );
   const [isRamadan, setIsRamadan] = useState(params?.ramadan ?? false);
   if (!config) {
     return null;

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LogMonth } from '../../components/dailyLog/LogMonth';
-import { selectCityDate } from '../../prayer/selectors';
+import { selectCurrentPrayerDate } from '../../prayer/selectors';
 import { selectPrayerLogDays } from '../../prayerLog/selectors';
 import { prayerLogTable } from '../../prayerLog/tables';
 import { useAppSelector } from '../../state/hooks';
@@ -23,7 +23,7 @@ export function PrayerMonth({
   onSelectDate,
 }: PrayerMonthProps): ReactElement {
   const { t } = useTranslation();
-  const today = useAppSelector(selectCityDate);
+  const currentDate = useAppSelector(selectCurrentPrayerDate);
   const days = useAppSelector(selectPrayerLogDays);
 
   function getDayLabel(date: IsoDate): string {
@@ -40,7 +40,9 @@ export function PrayerMonth({
 
   function selectMonth(month: IsoMonth): void {
     onSelectDate(
-      month === toIsoMonth(today) ? today : getFirstDateOfMonth(month),
+      month === toIsoMonth(currentDate)
+        ? currentDate
+        : getFirstDateOfMonth(month),
     );
   }
 

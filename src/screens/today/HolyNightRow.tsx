@@ -8,18 +8,25 @@ import {
 } from '../../calendar/selectors';
 import { Group } from '../../components/ui/Group';
 import { Row } from '../../components/ui/Row';
+import { isNightPrayer } from '../../prayer/prayerPeriod';
+import { selectCityDate } from '../../prayer/selectors';
+import type { PrayerTime } from '../../prayer/types';
 import { selectLanguage } from '../../settings/selectors';
 import { useAppSelector } from '../../state/hooks';
-import type { IsoDate } from '../../time/isoDate';
 
-/** Renders only on a date whose sunset begins a holy night. */
-export function HolyNightRow({ date }: { date: IsoDate }): ReactElement | null {
+/** Renders from the Fajr of a holy night's eve to the Fajr that ends the night. */
+export function HolyNightRow({
+  currentTime,
+}: {
+  currentTime: PrayerTime;
+}): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const language = useAppSelector(selectLanguage);
   const config = useAppSelector(selectHijriConfig);
   const events = useAppSelector(selectCalendarEvents);
-  const holyNight = getEventsOnDate(date, config, events).find(
+  const today = useAppSelector(selectCityDate);
+  const holyNight = getEventsOnDate(currentTime.date, config, events).find(
     event => event.isEve,
   );
   if (!holyNight) {
@@ -30,8 +37,17 @@ export function HolyNightRow({ date }: { date: IsoDate }): ReactElement | null {
       <Row
         icon="star"
         title={holyNight.names[language]}
-        subtitle={t('calendar.eve')}
-        onPress={() => navigation.navigate('Tabs', { screen: 'Calendar' })}
+        subtitle={
+          isNightPrayer(currentTime.name)
+            ? t('calendar.tonight')
+            : t('calendar.eve')
+        }
+        onPress={() =>
+          navigation.navigate('Tabs', {
+            screen: 'Calendar',
+            params: { date: today },
+          })
+        }
       />
     </Group>
   );

@@ -61,7 +61,7 @@ export function TodayScreen({
           <UnreadableDataNotice />
           <RamadanCard />
           <EstimateNotice day={day} />
-          <HolyNightRow date={day.date} />
+          <HolyNightRow currentTime={period.previous} />
           <DailyMessageCard />
           <ProgramTaskCard />
           <AdBanner />
