@@ -1,3 +1,4 @@
+import { EXHAUSTED_DRAW_STATE } from '../dev/sampleData/draws';
 import {
   createSampleEntries,
   createSampleEntry,
@@ -20,6 +21,11 @@ const LOCKED = {
 
 function getBodyField(page) {
   return page.getByRole('textbox', { name: 'Your entry' });
+}
+
+async function addVerseToJournal({ app, page }) {
+  await page.getByRole('button', { name: '13:28' }).click();
+  await app.getButton('Add to journal').click();
 }
 
 /** Closing the editor goes back in the browser's history, which would abort a restart. */
@@ -70,7 +76,9 @@ test('a draft at the limit keeps its text behind the paywall', async ({
   app,
   page,
 }) => {
-  const journalDrafts = [createSampleEntry({ title: '', body: 'Typed' })];
+  const journalDrafts = [
+    createSampleEntry({ date: '2027-01-15', title: '', body: 'Typed' }),
+  ];
   await app.open('journal/new', { rows: { ...AT_LIMIT.rows, journalDrafts } });
   await app.getButton('Save').click();
   await app.getButton('Close').click();
@@ -110,6 +118,68 @@ test('"Add to journal" links the message and its mood', async ({
   await app.restart('journal');
   await page.getByRole('button', { name: 'Hope This helped' }).click();
   await expect(app.getButton('Remove the linked text')).toBeVisible();
+});
+
+test('"Add to journal" on the linked text returns to the open editor', async ({
+  app,
+  page,
+}) => {
+  await app.open('moods', { documents: { drawState: EXHAUSTED_DRAW_STATE } });
+  await addVerseToJournal({ app, page });
+  await getBodyField(page).fill('Typed');
+  await addVerseToJournal({ app, page });
+  await app.getButton('Save').click();
+  await expect(app.getButton('Another')).toBeVisible();
+});
+
+test.describe('with two editors on one draft', () => {
+  test.beforeEach(async ({ app, page }) => {
+    const draft = createSampleEntry({
+      date: '2027-01-15',
+      title: '',
+      body: 'Short',
+      textId: 'quran-13-28',
+    });
+    await app.open('journal', { rows: { journalDrafts: [draft] } });
+    await app.getText('Short').click();
+    await addVerseToJournal({ app, page });
+  });
+
+  test('the first shows the text saved in the second', async ({
+    app,
+    page,
+  }) => {
+    await getBodyField(page).fill('Short and long');
+    await app.getButton('Save').click();
+    await app.getButton('Add to journal').waitFor();
+    await app.getButton('Back').click();
+    await expect(getBodyField(page)).toHaveValue('Short and long');
+  });
+
+  test('the first is empty after a deletion in the second', async ({
+    app,
+    page,
+  }) => {
+    await app.getButton('Discard draft').click();
+    await page
+      .getByRole('dialog')
+      .getByRole('button', { name: 'Discard draft' })
+      .click();
+    await app.getButton('Add to journal').waitFor();
+    await app.getButton('Back').click();
+    await expect(getBodyField(page)).toHaveValue('');
+  });
+});
+
+test('New under a type without entries starts an entry of that type', async ({
+  app,
+  page,
+}) => {
+  await app.open('journal', ONE_ENTRY);
+  await page.getByRole('radio', { name: 'Prayer' }).click();
+  await app.getButton('New entry').click();
+  await getBodyField(page).waitFor();
+  await expect(page.getByRole('radio', { name: 'Prayer' })).toBeChecked();
 });
 
 test('C28: a draft survives Back and a killed app', async ({ app, page }) => {

@@ -8,6 +8,7 @@ const journalEntries = createSampleEntries(29, { lastDate: '2027-01-02' });
 const journalDrafts = [
   createSampleEntry({
     id: 'draft',
+    date: '2027-01-15',
     title: '',
     body: 'What I wanted to say to Selim',
   }),
@@ -36,6 +37,17 @@ export const journalStates = [
     async prepare({ app, page, t }) {
       await page.getByRole('searchbox').fill('Umrah');
       await app.getText(t('journal.noResults.title')).waitFor();
+    },
+  },
+  {
+    name: 'journal-type-empty',
+    path: 'journal',
+    scenario: { rows: { journalEntries: [createSampleEntry()] } },
+    async prepare({ app, page, t }) {
+      await page
+        .getByRole('radio', { name: t('journal.types.prayer') })
+        .click();
+      await app.getText(t('journal.emptyType.title')).waitFor();
     },
   },
   {

@@ -2,7 +2,14 @@ import { v4 as createUuid } from 'uuid';
 import { retainText } from '../library/retainText';
 import { selectDeviceTimeZone } from '../state/deviceSlice';
 import type { AppThunk, RootState } from '../state/types';
-import { deleteRow, saveRows, type WriteThunk } from '../storage/write';
+import { keepNewerRow } from '../storage/table';
+import {
+  deleteRow,
+  saveRows,
+  updateRow,
+  type WriteThunk,
+} from '../storage/write';
+import type { IsoDate } from '../time/isoDate';
 import { getZonedDate } from '../time/timeZone';
 import type { Instant } from '../time/units';
 import {
@@ -11,13 +18,18 @@ import {
   hasUnsavedChanges,
   type DraftChanges,
 } from './draftRules';
-import { draftWriteFailed, unstoredDraftDropped } from './journalSlice';
-import { selectDrafts, selectEntryById } from './selectors';
-import { journalDrafts, type JournalDraft } from './tables';
+import {
+  draftWriteFailed,
+  selectUnstoredDrafts,
+  unstoredDraftDropped,
+} from './journalSlice';
+import { selectDraftOrEntry, selectDrafts, selectEntryById } from './selectors';
+import { journalDrafts, type EntryType, type JournalDraft } from './tables';
 
-/** The entry or draft to open, or else the links of a new entry. */
+/** The entry or draft to open, or else the type and links of a new entry. */
 export interface DraftTarget {
   entryId?: string;
+  type?: EntryType;
   textId?: string;
   moodId?: string;
   programDayRef?: string;
@@ -35,21 +47,21 @@ function getCreationFields(
 
 function findDraft(
   state: RootState,
-  { entryId, textId, programDayRef }: DraftTarget,
+  { entryId, type, textId, programDayRef }: DraftTarget,
+  today: IsoDate,
 ): JournalDraft | undefined {
-  const drafts = selectDrafts(state);
   if (entryId !== undefined) {
-    const entry = selectEntryById(state, entryId);
-    return (
-      drafts.find(draft => draft.id === entryId) ??
-      (entry && convertToDraft(entry))
-    );
+    const stored = selectDraftOrEntry(state, entryId);
+    return stored && convertToDraft(stored);
   }
-  return drafts.find(
+  return selectDrafts(state).find(
     draft =>
       !selectEntryById(state, draft.id) &&
       draft.textId === (textId ?? null) &&
-      draft.programDayRef === (programDayRef ?? null),
+      draft.programDayRef === (programDayRef ?? null) &&
+      (type === undefined || draft.type === type) &&
+      // An older draft would give a new entry its date. A program day can span dates.
+      (draft.date === today || programDayRef !== undefined),
   );
 }
 
@@ -61,9 +73,9 @@ export function openDraft(target: DraftTarget): AppThunk<JournalDraft> {
   return (_, getState, { services }) => {
     const creationFields = getCreationFields(getState(), services.clock.now());
     return (
-      findDraft(getState(), target) ?? {
+      findDraft(getState(), target, creationFields.date) ?? {
         id: createUuid(),
-        type: 'thought',
+        type: target.type ?? 'thought',
         title: '',
         body: '',
         moodId: target.moodId ?? null,
@@ -82,6 +94,22 @@ function storeDraft(draft: JournalDraft): AppThunk<Promise<void>> {
     dispatch(
       isStored ? unstoredDraftDropped(draft.id) : draftWriteFailed(draft),
     );
+  };
+}
+
+/** Writes each draft whose last write failed, unless a newer version is stored first. */
+export function retryDraftWrites(): AppThunk {
+  return (dispatch, getState) => {
+    Object.values(selectUnstoredDrafts(getState())).forEach(async draft => {
+      const isStored = await dispatch(
+        updateRow(journalDrafts, draft.id, stored =>
+          stored ? keepNewerRow(stored, draft) : draft,
+        ),
+      );
+      if (isStored) {
+        dispatch(unstoredDraftDropped(draft.id));
+      }
+    });
   };
 }
 

@@ -2,6 +2,7 @@ import { appResumed, selectIsForeground } from '../state/deviceSlice';
 import { launchSucceeded } from '../state/launchSlice';
 import type { StartListening } from '../state/types';
 import { SECOND_MS } from '../time/units';
+import { retryDraftWrites } from './drafts';
 import { journalLocked, selectUnlockSession } from './journalSlice';
 import { selectIsJournalLockEnabled } from './lock';
 
@@ -14,6 +15,15 @@ export function registerJournalListeners(startListening: StartListening): void {
       selectIsForeground(previousState) && !selectIsForeground(state),
     effect: (_, { dispatch }) => {
       dispatch(journalLocked());
+    },
+  });
+
+  // The user frees space outside the app, and a background app can be killed.
+  startListening({
+    predicate: (_, state, previousState) =>
+      selectIsForeground(state) !== selectIsForeground(previousState),
+    effect: (_, { dispatch }) => {
+      dispatch(retryDraftWrites());
     },
   });
 

@@ -58,6 +58,17 @@ export const selectDrafts = createSelector(
       .sort(compareNewestFirst),
 );
 
+/** The unsaved draft with `id`, or else the saved entry. */
+export function selectDraftOrEntry(
+  state: RootState,
+  id: string,
+): JournalDraft | JournalEntry | undefined {
+  return (
+    selectDrafts(state).find(draft => draft.id === id) ??
+    selectEntryById(state, id)
+  );
+}
+
 const selectLimitedEntryCount = createSelector(
   [selectEntries],
   entries => entries.filter(entry => entry.programDayRef === null).length,

@@ -4,6 +4,7 @@ import type {
   NavigatorScreenParams,
 } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { DraftTarget } from '../journal/drafts';
 import type { PaywallReason } from '../premium/limits';
 import type { IsoDate } from '../time/isoDate';
 
@@ -30,8 +31,7 @@ export type RootStackParamList = {
   Dhikr: { phraseId: string } | undefined;
   PrayerLog: undefined;
   Fasting: undefined;
-  JournalEditor:
-    { entryId?: string; textId?: string; moodId?: string } | undefined;
+  JournalEditor: Omit<DraftTarget, 'programDayRef'> | undefined;
   LookingBack: undefined;
   ProgramDay: { programId: string; dayIndex?: number };
   Paywall: { reason: PaywallReason } | undefined;

@@ -108,3 +108,68 @@ test('a new entry is dated by its first character', async () => {
   await app.setNow('2027-01-16T07:00:00+03:00');
   expect(app.dispatch(editDraft(draft, { body: 'G' })).date).toBe('2027-01-16');
 });
+
+test.each([
+  ['active', 'background'],
+  ['background', 'active'],
+])(
+  'a failed draft write is retried when the app goes from %s to %s',
+  async (previousAppState, appState) => {
+    const app = await startWithJournal();
+    await app.setControl('storage', { failure: 'writes' });
+    await typeDraft(app, 'Typed');
+    await app.setControl('device', { appState: previousAppState });
+    await app.setControl('storage', { failure: 'none' });
+    await app.setControl('device', { appState });
+    const restartedApp = await restartWithJournal(app);
+    expect(restartedApp.select(selectDrafts)).toMatchObject([
+      { body: 'Typed' },
+    ]);
+  },
+);
+
+test('a retry does not replace a newer pending write', async () => {
+  const app = await startWithJournal();
+  await app.setControl('storage', { failure: 'writes' });
+  const draft = await typeDraft(app, 'Typed');
+  await app.setControl('storage', { failure: 'none' });
+  app.dispatch(editDraft(draft, { body: 'Typed more' }));
+  await app.setControl('device', { appState: 'background' });
+  expect(app.select(selectDrafts)).toMatchObject([{ body: 'Typed more' }]);
+});
+
+describe('a draft from an earlier date', () => {
+  async function startWithOlderDraft(target) {
+    const app = await startWithJournal({ now: '2027-02-03T12:00:00+03:00' });
+    await typeDraft(app, 'Older', target);
+    await app.setNow('2027-02-05T12:00:00+03:00');
+    return app;
+  }
+
+  test.each([
+    ['New', {}],
+    ['"Add to journal"', MESSAGE],
+  ])('stays listed while %s starts a draft dated today', async (_, target) => {
+    const app = await startWithOlderDraft(target);
+    await typeDraft(app, 'Newer', target);
+    expect(app.select(selectDrafts)).toMatchObject([
+      { body: 'Newer', date: '2027-02-05' },
+      { body: 'Older', date: '2027-02-03' },
+    ]);
+  });
+
+  test('is resumed by its program day', async () => {
+    const target = { programDayRef: 'gratitude:1' };
+    const app = await startWithOlderDraft(target);
+    expect(app.dispatch(openDraft(target)).body).toBe('Older');
+  });
+});
+
+test('a new prayer does not resume the draft of a thought', async () => {
+  const app = await startWithJournal();
+  await typeDraft(app, 'Typed');
+  expect(app.dispatch(openDraft({ type: 'prayer' }))).toMatchObject({
+    type: 'prayer',
+    body: '',
+  });
+});

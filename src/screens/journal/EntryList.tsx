@@ -43,7 +43,7 @@ function isSameMonth(entry: JournalEntry, other?: JournalEntry): boolean {
 export function EntryList({
   onStartEntry,
 }: {
-  onStartEntry: () => void;
+  onStartEntry: (type?: EntryType) => void;
 }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -101,17 +101,20 @@ export function EntryList({
     </View>
   );
 
-  const emptyState =
-    matches === null ? (
-      <LoadingState />
-    ) : (
-      <EmptyState
-        icon="search"
-        title={t('journal.noResults.title')}
-        message={t('journal.noResults.message')}
-        action={{ label: t('journal.noResults.action'), onPress: clearFilters }}
-      />
-    );
+  const emptyState = isSearching ? (
+    <EmptyState
+      icon="search"
+      title={t('journal.noResults.title')}
+      message={t('journal.noResults.message')}
+      action={{ label: t('journal.noResults.action'), onPress: clearFilters }}
+    />
+  ) : (
+    <EmptyState
+      icon="journal"
+      title={t('journal.emptyType.title')}
+      message={t('journal.emptyType.message')}
+    />
+  );
 
   return (
     <>
@@ -122,7 +125,7 @@ export function EntryList({
         renderItem={renderRow}
         CellRendererComponent={ListCell}
         ListHeaderComponent={header}
-        ListEmptyComponent={emptyState}
+        ListEmptyComponent={matches === null ? <LoadingState /> : emptyState}
         onEndReached={() => setRowLimit(rows.length + PAGE_SIZE)}
         onEndReachedThreshold={2}
         // Otherwise new matches are inserted above the viewport, and push the search field out of it.
@@ -133,12 +136,12 @@ export function EntryList({
           paddingBottom: buttonBottom + NEW_BUTTON_SIZE + SPACING.lg,
         }}
       />
-      {!isSearching && rows.length > 0 && (
+      {!isSearching && (
         <IconButton
           icon="plus"
           color="onAccent"
           label={t('journal.newEntry')}
-          onPress={onStartEntry}
+          onPress={() => onStartEntry(type ?? undefined)}
           style={[styles.newButton, { bottom: buttonBottom }]}
         />
       )}

@@ -10,6 +10,7 @@ import {
   selectIsEntryLimitReached,
   selectIsJournalLoaded,
 } from '../../journal/selectors';
+import type { EntryType } from '../../journal/tables';
 import type { TabScreenProps } from '../../navigation/routes';
 import { useAppSelector } from '../../state/hooks';
 import type { RootState } from '../../state/types';
@@ -33,11 +34,11 @@ export function JournalScreen({
   const isListVisible = useAppSelector(selectIsListVisible);
   const isLimitReached = useAppSelector(selectIsEntryLimitReached);
 
-  function startEntry(): void {
+  function startEntry(type?: EntryType): void {
     if (isLimitReached) {
       navigation.navigate('Paywall', { reason: 'entries' });
     } else {
-      navigation.navigate('JournalEditor');
+      navigation.navigate('JournalEditor', type && { type });
     }
   }
 
@@ -65,7 +66,10 @@ export function JournalScreen({
               icon="journal"
               title={t('journal.empty.title')}
               message={t('journal.empty.message')}
-              action={{ label: t('journal.newEntry'), onPress: startEntry }}
+              action={{
+                label: t('journal.newEntry'),
+                onPress: () => startEntry(),
+              }}
             />
             <BackupHint />
           </>

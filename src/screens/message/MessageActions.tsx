@@ -8,6 +8,7 @@ import { Icon } from '../../components/ui/Icon';
 import type { IconName } from '../../components/ui/iconPaths';
 import { Text } from '../../components/ui/Text';
 import { Touchable } from '../../components/ui/Touchable';
+import type { StackScreenProps } from '../../navigation/routes';
 import { useColors } from '../../theme/theme';
 import { SPACING } from '../../theme/tokens';
 
@@ -54,8 +55,22 @@ export function MessageActions({
 }): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
-  const navigation = useNavigation();
+  const navigation = useNavigation<StackScreenProps<'Message'>['navigation']>();
   const { isFavorite, actionLabel, toggleFavorite } = useFavorite(textId);
+
+  function openEditor(): void {
+    const { name, params = {} } = navigation.getState().routes.at(-2) ?? {};
+    const wasOpenedFromEditor =
+      name === 'JournalEditor' &&
+      'textId' in params &&
+      params.textId === textId;
+    if (wasOpenedFromEditor) {
+      navigation.goBack();
+    } else {
+      navigation.navigate('JournalEditor', { textId, moodId });
+    }
+  }
+
   return (
     <View style={[styles.row, { borderColor: colors.hairline }]}>
       <ActionButton
@@ -73,7 +88,7 @@ export function MessageActions({
       <ActionButton
         icon="journal"
         label={t('library.actions.addToJournal')}
-        onPress={() => navigation.navigate('JournalEditor', { textId, moodId })}
+        onPress={openEditor}
       />
     </View>
   );
