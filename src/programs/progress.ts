@@ -30,6 +30,8 @@ export const progressSchema = v.object({
   /** The device's date at `lastCompletedAt`; a later change of zone does not move it. */
   lastCompletedDate: v.nullable(isoDateSchema),
   state: v.picklist(['not_started', 'active', 'completed']),
+  /** Absent during the first run. */
+  wasRestarted: v.optional(v.boolean()),
 });
 
 export type ProgramProgress = v.InferOutput<typeof progressSchema>;
@@ -93,7 +95,7 @@ export function completeDay(
   }
   const timestamp = new Date(now).toISOString();
   return {
-    programId: progress.programId,
+    ...progress,
     startedAt: progress.startedAt ?? timestamp,
     completedDays: [...progress.completedDays, dayIndex],
     lastCompletedAt: timestamp,
@@ -109,6 +111,7 @@ export function resetProgress(progress: ProgramProgress): ProgramProgress {
     startedAt: null,
     completedDays: [],
     state: 'not_started',
+    wasRestarted: true,
   };
 }
 
@@ -124,13 +127,18 @@ function getLastCompletedInstant(progress: ProgramProgress): Instant {
   return progress.lastCompletedAt ? Date.parse(progress.lastCompletedAt) : 0;
 }
 
-/** Returns the progress with more completed days; on a tie, the more recent. */
-export function keepFurtherProgress(
+/**
+ * Returns the run with the later completion; `stored` on a tie. A first run, such as
+ * one begun on a new phone before the import, yields to a further, unfinished one.
+ */
+export function mergeProgress(
   stored: ProgramProgress,
   imported: ProgramProgress,
 ): ProgramProgress {
-  const order =
-    imported.completedDays.length - stored.completedDays.length ||
-    compareByRecency(stored, imported);
-  return order > 0 ? imported : stored;
+  const isImportedNewer = compareByRecency(stored, imported) > 0;
+  const shouldResumeImported =
+    !stored.wasRestarted &&
+    imported.state === 'active' &&
+    imported.completedDays.length > stored.completedDays.length;
+  return isImportedNewer || shouldResumeImported ? imported : stored;
 }

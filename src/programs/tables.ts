@@ -5,7 +5,7 @@ import {
   type DailyCompletions,
 } from './completions';
 import {
-  keepFurtherProgress,
+  mergeProgress,
   progressSchema,
   type ProgramProgress,
 } from './progress';
@@ -16,7 +16,7 @@ export const programProgressTable: Table<ProgramProgress> = {
   loading: 'atLaunch',
   schema: progressSchema,
   getId: progress => progress.programId,
-  merge: keepFurtherProgress,
+  merge: mergeProgress,
 };
 
 /** Every completed day, one row per date. Restarting a program leaves it unchanged. */

@@ -5,7 +5,7 @@ import {
   completeDay,
   createProgress,
   getDayStatus,
-  keepFurtherProgress,
+  mergeProgress,
   resetProgress,
 } from '../../src/programs/progress';
 import { addDays } from '../../src/time/isoDate';
@@ -88,18 +88,33 @@ describe('clock changes', () => {
 });
 
 describe('import', () => {
-  test('keeps the further progress, even if it is older', () => {
-    const further = createSampleProgress('gratitude', 5, '2026-03-01');
-    const newer = createSampleProgress('gratitude', 2, TODAY);
-    expect(keepFurtherProgress(further, newer)).toBe(further);
-    expect(keepFurtherProgress(newer, further)).toBe(further);
+  const firstRun = createSampleProgress('gratitude', 2, TODAY);
+  const olderUnfinishedRun = createSampleProgress('gratitude', 5, '2026-03-01');
+  const olderCompletedRun = createSampleProgress('gratitude', 7, '2026-03-03');
+  const restartedRun = resetProgress(olderCompletedRun);
+  const secondRun = completeDay(restartedRun, 1, Date.parse(TODAY), TODAY);
+
+  test.each([
+    ['a second run over an older completed run', secondRun, olderCompletedRun],
+    [
+      'a second run over an older unfinished run',
+      secondRun,
+      olderUnfinishedRun,
+    ],
+    ['a restart over the run that it reset', restartedRun, olderCompletedRun],
+    ['a first run over an older completed run', firstRun, olderCompletedRun],
+  ])('keeps %s', (_, stored, imported) => {
+    expect(mergeProgress(stored, imported)).toBe(stored);
   });
 
-  test('keeps the newer of two equally far runs', () => {
-    const older = createSampleProgress('gratitude', 2, '2026-03-01');
-    const newer = createSampleProgress('gratitude', 2, TODAY);
-    expect(keepFurtherProgress(older, newer)).toBe(newer);
-    expect(keepFurtherProgress(newer, older)).toBe(newer);
+  test('takes the imported run if its completion is later', () => {
+    expect(mergeProgress(olderCompletedRun, secondRun)).toBe(secondRun);
+  });
+
+  test('replaces a first run with a further, unfinished run', () => {
+    expect(mergeProgress(firstRun, olderUnfinishedRun)).toBe(
+      olderUnfinishedRun,
+    );
   });
 
   test('merges the completions of a date without duplicates', () => {
