@@ -1,4 +1,5 @@
 import { readFileSync } from 'node:fs';
+import { createSampleEntry } from '../dev/sampleData/journal';
 import { SAMPLE_HISTORY } from '../dev/sampleData/lookingBack';
 import {
   chooseFile,
@@ -9,8 +10,8 @@ import {
 import { selectSearchResult } from './support/cities';
 import { expect, test } from './support/fixtures';
 
-async function openBackup(app) {
-  await app.open('settings');
+async function openBackup(app, scenario = {}) {
+  await app.open('settings', scenario);
   await app.getButton('Export and import').click();
 }
 
@@ -47,7 +48,9 @@ test('export, delete and import give back the same data', async ({
   await app.getButton('Export and import').click();
   await chooseFile(app.getButton('Choose a file'), createTextFile(text));
   await expect(app.getText('2 new')).toBeVisible();
-  await page.getByRole('switch', { name: 'Import settings too' }).click();
+  await expect(
+    page.getByRole('switch', { name: 'Import settings too' }),
+  ).toBeChecked();
   await app.getButton('Import').click();
   await expect(app.getText('Your data has been imported.')).toBeVisible();
 
@@ -56,11 +59,11 @@ test('export, delete and import give back the same data', async ({
   expect(JSON.parse(await downloadExport({ app, page }))).toEqual(expected);
 });
 
-test('a failed import can be retried, and leaves the settings by default', async ({
+test('a failed import can be retried, and keeps the settings of a phone in use', async ({
   app,
   page,
 }) => {
-  await openBackup(app);
+  await openBackup(app, { rows: { journalEntries: [createSampleEntry()] } });
   await chooseFile(app.getButton('Choose a file'), EXPORT_FIXTURE_PATH);
   await app.setControl('storage', { failure: 'writes' });
   await app.getButton('Import').click();
@@ -72,6 +75,15 @@ test('a failed import can be retried, and leaves the settings by default', async
   await expect(app.getText('Your data has been imported.')).toBeVisible();
   await app.restart('journal');
   await expect(app.getText('Before the exam')).toBeVisible();
+});
+
+test('the preview says that the lock is not imported', async ({
+  app,
+  page,
+}) => {
+  await openBackup(app);
+  await chooseFile(app.getButton('Choose a file'), EXPORT_FIXTURE_PATH);
+  await expect(page.getByText('journal lock is not imported')).toBeVisible();
 });
 
 test('an invalid row is named', async ({ app, page }) => {

@@ -46,6 +46,7 @@ export function prepareImport(
       return await dispatch(
         planImport(
           parsedExport,
+          tables,
           onProgress && (fraction => onProgress((1 + fraction) / 2)),
         ),
       );

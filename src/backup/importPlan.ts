@@ -1,10 +1,11 @@
 import type { AppThunk, ThunkContext } from '../state/types';
 import { splitIntoBatches } from '../storage/batches';
-import { readSlots } from '../storage/readRows';
+import { filterTableKeys, readSlots } from '../storage/readRows';
 import { encodeRow } from '../storage/rowCodec';
+import type { Table } from '../storage/table';
 import { withDatabase } from '../storage/withDatabase';
 import { getCategory, type Category } from './categories';
-import type { ExportedTable } from './format';
+import { isExportedTable, type ExportedTable } from './format';
 import type { ParsedExport, TableRows } from './parseExport';
 import {
   createProgressTracker,
@@ -25,6 +26,8 @@ interface TablePlan {
 
 export interface ImportPlan extends Omit<ParsedExport, 'tables'> {
   tables: TablePlan[];
+  /** Whether storage holds exportable rows other than settings. */
+  hasStoredUserData: boolean;
 }
 
 /** Returns `stored` itself if `imported` changes nothing. */
@@ -67,9 +70,28 @@ async function planTable(
   return { table, rowsToMerge, counts };
 }
 
+async function hasUserData(
+  context: ThunkContext,
+  tables: readonly Table[],
+): Promise<boolean> {
+  const keyLists = await Promise.all(
+    tables
+      .filter(
+        table => isExportedTable(table) && getCategory(table) !== 'settings',
+      )
+      .map(table =>
+        withDatabase(context, table, async database =>
+          filterTableKeys(table, await database.getAllKeys()),
+        ),
+      ),
+  );
+  return keyLists.some(keys => keys.length > 0);
+}
+
 /** Compares `parsedExport` with storage and writes nothing. Rejects if a read fails. */
 export function planImport(
   parsedExport: ParsedExport,
+  allTables: readonly Table[],
   onProgress?: ProgressListener,
 ): AppThunk<Promise<ImportPlan>> {
   return async (_dispatch, _getState, context) => {
@@ -81,7 +103,8 @@ export function planImport(
     for (const tableRows of parsedExport.tables) {
       tables.push(await planTable(context, tableRows, advanceProgress));
     }
-    return { ...parsedExport, tables };
+    const hasStoredUserData = await hasUserData(context, allTables);
+    return { ...parsedExport, tables, hasStoredUserData };
   };
 }
 

@@ -177,3 +177,12 @@ test('writes nothing if authentication is denied', async () => {
   });
   expect(getRawValues(app)).toEqual(expected);
 });
+
+test.each([
+  ['only settings', false, {}],
+  ['an entry', true, { rows: { journalEntries: [createSampleEntry()] } }],
+])('with %s stored, hasStoredUserData is %s', async (_, expected, scenario) => {
+  const app = await startWithFiles(scenario);
+  const plan = await prepareImportOfText(app, createExportText({}));
+  expect(plan.hasStoredUserData).toBe(expected);
+});

@@ -15,7 +15,8 @@ import { Screen } from '../../components/ui/Screen';
 import { SwitchRow } from '../../components/ui/SwitchRow';
 import { useToast } from '../../components/ui/Toast';
 import { i18n } from '../../i18n/i18n';
-import { useAppDispatch } from '../../state/hooks';
+import { selectIsJournalLockEnabled } from '../../journal/lock';
+import { useAppDispatch, useAppSelector } from '../../state/hooks';
 import { ImportFailureNotice } from './ImportFailureNotice';
 import { PlanSummary } from './PlanSummary';
 import { ProgressStatus } from './ProgressStatus';
@@ -32,8 +33,11 @@ export function ImportPreview({
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const showToast = useToast();
-  // Off by default: another city or method would change the prayer times unasked.
-  const [includesSettings, setIncludesSettings] = useState(false);
+  const isLockEnabled = useAppSelector(selectIsJournalLockEnabled);
+  // On a phone in use, another city or method would change the prayer times unasked.
+  const [includesSettings, setIncludesSettings] = useState(
+    !plan.hasStoredUserData,
+  );
   const [progress, setProgress] = useState<number>();
   const [failure, setFailure] = useState<ImportFailure>();
   const scrollRef = useRef<ScrollView>(null);
@@ -102,6 +106,9 @@ export function ImportPreview({
             onChange={setIncludesSettings}
           />
         </Group>
+      )}
+      {!isLockEnabled && (
+        <Notice message={t('backup.preview.lockNotImported')} />
       )}
       <PlanSummary plan={dataPlan} />
       <Button
