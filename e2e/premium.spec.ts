@@ -166,7 +166,16 @@ test.describe('at the draw limit', () => {
     ).toBeVisible();
   });
 
+  test('the prices and Subscribe show without scrolling', async ({
+    app,
+    page,
+  }) => {
+    await expect(page.getByRole('radio').last()).toBeInViewport({ ratio: 1 });
+    await expect(app.getButton('Subscribe')).toBeInViewport();
+  });
+
   test('the paywall reopens a text drawn today', async ({ app, page }) => {
+    await page.getByRole('button', { name: 'Today’s texts' }).click();
     await page.getByRole('button', { name: '13:28' }).click();
     await expect(app.getButton('Another')).toBeVisible();
   });

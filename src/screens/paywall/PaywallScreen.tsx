@@ -1,7 +1,5 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TalkToSomeoneRow } from '../../components/moods/TalkToSomeoneRow';
-import { TodaysTexts } from '../../components/moods/TodaysTexts';
 import {
   ManageSubscriptionRow,
   SubscriptionStatusRow,
@@ -14,6 +12,7 @@ import { FREE_LIMITS } from '../../premium/limits';
 import { selectAccessStatus, selectIsPremium } from '../../premium/selectors';
 import { useAppSelector } from '../../state/hooks';
 import { BenefitsCard } from './BenefitsCard';
+import { DrawLimitOptions } from './DrawLimitOptions';
 import { PurchaseForm } from './PurchaseForm';
 import { PaywallHeading } from './PaywallHeading';
 import { SubscriptionTerms } from './SubscriptionTerms';
@@ -70,10 +69,7 @@ export function PaywallScreen({
       )}
       {isDrawLimit && (
         <>
-          <TodaysTexts />
-          <Group>
-            <TalkToSomeoneRow />
-          </Group>
+          <DrawLimitOptions />
           <SectionTitle>{t('premium.benefits.title')}</SectionTitle>
         </>
       )}
