@@ -31,6 +31,12 @@ const CITATION_STOP_WORDS = new Set(
   ),
 );
 
+/** The normalized words of a text's common names, by source. */
+const ALIAS_WORDS: Partial<Record<string, string[]>> = {
+  '2:255':
+    'ayetel ayetul ayatul al el kursi ayetelkursi throne thronvers'.split(' '),
+};
+
 function splitWords(normalizedText: string): string[] {
   return normalizedText.match(WORDS) ?? [];
 }
@@ -59,11 +65,12 @@ function parseQuery(input: string): Query {
   };
 }
 
+/** In a translation every word follows a space, which marks its start. */
 const getSearchableWording = weakMapMemoize(
   (text: LibraryText, language: Language | 'ar'): string =>
     language === 'ar'
       ? normalizeArabic(text.arabic)
-      : normalizeForSearch(text.translations[language]),
+      : ` ${splitWords(normalizeForSearch(text.translations[language])).join(' ')}`,
 );
 
 /** Optional: does the work of the first search ahead of time. */
@@ -132,12 +139,11 @@ function matchesCitation(
       query.numbers.every(number => number === parseInt(reference.number, 10))
     );
   }
-  return (
-    matchesName(
-      listSurahNameWords(bundle.surahNames[reference.surah - 1]),
-      query,
-    ) && matchesVerseNumbers(reference, query)
-  );
+  const nameWords = [
+    ...listSurahNameWords(bundle.surahNames[reference.surah - 1]),
+    ...(ALIAS_WORDS[text.source] ?? []),
+  ];
+  return matchesName(nameWords, query) && matchesVerseNumbers(reference, query);
 }
 
 function matchesWording(
@@ -149,17 +155,17 @@ function matchesWording(
     words.length > 0 &&
     numbers.length === 0 &&
     words.every(word =>
-      getSearchableWording(
-        text,
-        ARABIC_LETTER.test(word) ? 'ar' : language,
-      ).includes(word),
+      // Arabic attaches articles and conjunctions, so it also matches inside a word.
+      ARABIC_LETTER.test(word)
+        ? getSearchableWording(text, 'ar').includes(word)
+        : getSearchableWording(text, language).includes(` ${word}`),
     )
   );
 }
 
 /**
- * Returns the texts whose Arabic or translation in `language` has every word
- * of `input`, then those that `input` cites in any language.
+ * Returns the texts that `input` cites in any language, then those whose Arabic
+ * or translation in `language` has every word of `input`.
  */
 export function searchTexts(
   input: string,
@@ -173,10 +179,10 @@ export function searchTexts(
   };
   return Array.from(
     new Set([
-      ...bundle.texts.filter(text => matchesWording(text, query, language)),
       ...bundle.texts.filter(text =>
         matchesCitation(text, citationQuery, bundle),
       ),
+      ...bundle.texts.filter(text => matchesWording(text, query, language)),
     ]),
   );
 }

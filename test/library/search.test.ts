@@ -18,6 +18,10 @@ test.each([
   ['Bakara 255', '2:255'],
   ['BAKARA SURESİ 255. AYET', '2:255'],
   ['al-baqara 2:255', '2:255'],
+  ['ayetel kürsi', '2:255'],
+  ['Âyetü’l-Kürsî', '2:255'],
+  ['Ayat al-Kursi', '2:255'],
+  ['Thronvers', '2:255'],
   ['Quran 94:6', '94:5-6'],
   ['insirah 5-6', '94:5-6'],
   ['bukhari 5641', 'bukhari:5641'],
@@ -60,4 +64,15 @@ test.each([
       );
     }),
   );
+});
+
+test('"yasin" does not match inside "arayasınız"', () => {
+  expect(searchSources('yasin', 'tr')).not.toContain('17:66');
+});
+
+test.each([
+  ['yasin', /^36:/],
+  ['mülk', /^67:/],
+])('"%s" lists the surah of that name first', (query, expected) => {
+  expect(searchSources(query, 'tr')[0]).toMatch(expected);
 });
