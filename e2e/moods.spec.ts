@@ -1,5 +1,6 @@
 import { EXHAUSTED_DRAW_STATE } from '../dev/sampleData/draws';
 import { BUILT_IN_BUNDLE } from '../dev/node/dataFiles';
+import { HOUR_MS } from '../src/time/units';
 import { expect, test } from './support/fixtures';
 
 const AT_LIMIT = { documents: { drawState: EXHAUSTED_DRAW_STATE } };
@@ -64,6 +65,8 @@ test('the sixth Another opens the paywall', async ({ app, page }) => {
 
 test('a double tap on a mood draws once', async ({ app }) => {
   await app.open('moods');
+  // A trial click only waits until the button accepts taps.
+  await app.getButton('Peace').click({ trial: true });
   await app.getButton('Peace').evaluate(button => {
     button.click();
     button.click();
@@ -72,6 +75,50 @@ test('a double tap on a mood draws once', async ({ app }) => {
   await app.waitUntilIdle();
   await app.getButton('Back').click();
   await expect(app.getText('2 free check-ins left today')).toBeVisible();
+});
+
+test('the second tap of a double tap on Save does not draw', async ({
+  app,
+  page,
+}) => {
+  await page.clock.install({ time: 0 });
+  await app.open('moods', AT_LIMIT);
+  await page.getByRole('button', { name: '13:28' }).click();
+  await app.getButton('Add to journal').click();
+  await page.getByRole('textbox', { name: 'Your entry' }).fill('Typed');
+  // With timers paused, both taps fall within the double tap interval.
+  await page.clock.pauseAt(HOUR_MS);
+  await app.getButton('Save').dispatchEvent('click');
+  await expect(app.getButton('Another')).toHaveCSS('pointer-events', 'none');
+  await app.getButton('Another').dispatchEvent('click');
+  await page.clock.resume();
+  await app.waitUntilIdle();
+  await expect(getCitation(page)).toContainText('13:28');
+});
+
+test.describe('while the journal is locked', () => {
+  test.beforeEach(async ({ app }) => {
+    // 13:28 has no Anger tag, so that label can come only from the picked mood.
+    const taps = [{ moodId: 'anger', textIds: ['quran-13-28'] }];
+    await app.open('moods', {
+      documents: {
+        drawState: { ...EXHAUSTED_DRAW_STATE, taps },
+        journalLock: { isEnabled: true },
+      },
+    });
+  });
+
+  test('a text drawn today is listed without its mood', async ({ page }) => {
+    await expect(page.getByRole('button', { name: '13:28' })).not.toContainText(
+      'Anger',
+    );
+  });
+
+  test('a text drawn today reopens without its mood', async ({ app, page }) => {
+    await page.getByRole('button', { name: '13:28' }).click();
+    await app.getButton('Add to journal').waitFor();
+    await expect(app.getText('Anger')).toHaveCount(0);
+  });
 });
 
 test('a mood tap shows a text when storage is full', async ({ app, page }) => {

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { selectIsJournalLocked } from '../../journal/lock';
 import { selectMoods } from '../../library/selectors';
 import { selectTodaysTexts } from '../../moods/selectors';
 import { selectLanguage } from '../../settings/selectors';
@@ -19,22 +20,27 @@ export function TodaysTexts(): ReactElement | null {
   const language = useAppSelector(selectLanguage);
   const moods = useAppSelector(selectMoods);
   const todaysTexts = useAppSelector(selectTodaysTexts);
+  const isLocked = useAppSelector(selectIsJournalLocked);
   const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
   if (todaysTexts.length === 0) {
     return null;
   }
   return (
     <Group title={t('moods.todaysTexts.title')}>
-      {todaysTexts.slice(0, rowCount).map(({ text, moodId }) => (
-        <TextRow
-          key={text.id}
-          text={text}
-          caption={moods.find(mood => mood.id === moodId)?.labels[language]}
-          onPress={() =>
-            navigation.navigate('Message', { textId: text.id, moodId })
-          }
-        />
-      ))}
+      {todaysTexts.slice(0, rowCount).map(({ text, moodId: pickedMoodId }) => {
+        // The lock covers picked moods, which the Message screen would also show.
+        const moodId = isLocked ? undefined : pickedMoodId;
+        return (
+          <TextRow
+            key={text.id}
+            text={text}
+            caption={moods.find(mood => mood.id === moodId)?.labels[language]}
+            onPress={() =>
+              navigation.navigate('Message', { textId: text.id, moodId })
+            }
+          />
+        );
+      })}
       {todaysTexts.length > rowCount && (
         <Button
           variant="plain"

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useCallback, useRef, useState } from 'react';
 import type { DrawRequest } from '../../moods/drawRules';
 import { drawText } from '../../moods/drawText';
@@ -23,13 +23,25 @@ export function useDrawText(): DrawControl {
   // A second tap can arrive before the state above has rendered.
   const isThrottledRef = useRef(false);
 
+  const setThrottled = useCallback((value: boolean) => {
+    isThrottledRef.current = value;
+    setIsThrottled(value);
+  }, []);
+
+  // The first tap of a double tap can navigate here, and the second would draw.
+  useFocusEffect(
+    useCallback(() => {
+      setThrottled(true);
+      const timer = setTimeout(
+        () => setThrottled(false),
+        DOUBLE_TAP_INTERVAL_MS,
+      );
+      return () => clearTimeout(timer);
+    }, [setThrottled]),
+  );
+
   const requestDraw = useCallback<DrawControl['requestDraw']>(
     async (request, onDrawn) => {
-      function setThrottled(value: boolean): void {
-        isThrottledRef.current = value;
-        setIsThrottled(value);
-      }
-
       if (isThrottledRef.current) {
         return;
       }
@@ -45,7 +57,7 @@ export function useDrawText(): DrawControl {
         setTimeout(() => setThrottled(false), DOUBLE_TAP_INTERVAL_MS);
       }
     },
-    [dispatch, navigation],
+    [dispatch, navigation, setThrottled],
   );
 
   return { isThrottled, requestDraw };
