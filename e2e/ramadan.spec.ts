@@ -22,9 +22,7 @@ test('at sunset the supplication shows and the countdown targets imsak', async (
   page,
 }) => {
   await app.open('today', { now: '2027-02-08T18:34+03:00' });
-  await expect(
-    page.getByRole('button', { name: 'Day 1 of Ramadan Until iftar' }),
-  ).toContainText('00:01:00');
+  await expect(page.getByRole('timer')).toHaveText('00:01:00');
 
   await app.setNow('2027-02-08T18:35+03:00');
 
@@ -80,3 +78,50 @@ test('days to make up follow the entered number and the marks', async ({
   await markDay(page, 'Monday, March 15', 'Made up a day');
   await expect(dayCount).toHaveText('10');
 });
+
+test('from Asr, one countdown targets iftar', async ({ app, page }) => {
+  await app.open('today', { now: '2027-02-08T17:35+03:00' });
+
+  await expect(app.getText('Until iftar')).toBeVisible();
+  await expect(page.getByRole('timer')).toHaveText(['01:00:00']);
+});
+
+test('before Asr, the card has its own countdown to iftar', async ({
+  app,
+  page,
+}) => {
+  await app.open('today', { now: '2027-02-08T12:35+03:00' });
+
+  await expect(
+    page.getByRole('button', { name: 'Day 1 of Ramadan Until iftar' }),
+  ).toContainText('06:00:00');
+});
+
+for (const [time, expectedText] of [
+  ['05:25', 'Suhoor ends at 05:26'],
+  ['05:26', 'The fast has begun'],
+]) {
+  test(`with imsak before Fajr, the sky says "${expectedText}" at ${time}`, async ({
+    app,
+  }) => {
+    await app.open('today', {
+      city: 'newYork',
+      now: `2027-02-13T${time}-05:00`,
+      documents: { prayerSettings: { method: 'isna' } },
+    });
+
+    await expect(app.getText('Fajr in')).toBeVisible();
+    await expect(app.getText(expectedText)).toBeVisible();
+  });
+}
+
+for (const [now, expectedName] of [
+  ['2027-02-12T21:00+03:00', 'Fasted today (day 5)'],
+  ['2027-02-13T04:00+03:00', 'Fasted yesterday (day 5)'],
+]) {
+  test(`at ${now} the check reads "${expectedName}"`, async ({ app, page }) => {
+    await app.open('today', { now });
+
+    await expect(page.getByRole('checkbox')).toHaveAccessibleName(expectedName);
+  });
+}

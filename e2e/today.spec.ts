@@ -106,3 +106,34 @@ test('a holy night shows as tonight from Maghrib until Fajr', async ({
   await app.setNow('2027-03-06T04:49+01:00');
   await expect(app.getText('Laylat al-Qadr')).toBeHidden();
 });
+
+test("after Maghrib, imsak is tomorrow's and the six times stay today's", async ({
+  app,
+  page,
+}) => {
+  await app.open('today', { city: 'berlin', now: '2027-03-05T21:00+01:00' });
+
+  await expect(app.getText('Tomorrow:')).toBeVisible();
+  await expect(app.getText('Imsak 04:49')).toBeVisible();
+  await expect(page.getByRole('listitem').first()).toContainText('04:51');
+});
+
+test("after midnight, the coming imsak is not called tomorrow's", async ({
+  app,
+}) => {
+  await app.open('today', { city: 'berlin', now: '2027-03-06T00:00+01:00' });
+
+  await expect(app.getText('Imsak 04:49')).toBeVisible();
+  await expect(app.getText('Tomorrow:')).toBeHidden();
+});
+
+test("outside Ramadan, iftar becomes tomorrow's at Maghrib", async ({
+  app,
+}) => {
+  await app.open('today', { now: '2027-01-15T18:05+03:00' });
+  await expect(app.getText('Iftar 18:06')).toBeVisible();
+
+  await app.setNow('2027-01-15T18:06+03:00');
+
+  await expect(app.getText('Iftar 18:07')).toBeVisible();
+});

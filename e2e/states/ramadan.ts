@@ -23,6 +23,14 @@ export const ramadanStates = [
     scenario: { now: '2027-02-15T18:50+03:00' },
     prepare: ({ page }) => page.getByRole('checkbox').scrollIntoViewIfNeeded(),
   },
+  {
+    name: 'ramadan-today-suhoor',
+    scenario: {
+      city: 'newYork',
+      now: '2027-02-12T23:00-05:00',
+      documents: { prayerSettings: { method: 'isna' } },
+    },
+  },
   { name: 'ramadan-today-eid', scenario: { now: '2027-03-09T09:00+03:00' } },
   {
     name: 'ramadan-fasting',

@@ -7,10 +7,11 @@ import {
 } from '../state/deviceSlice';
 import type { RootState } from '../state/types';
 import { selectDocument } from '../storage/selectors';
-import type { IsoDate } from '../time/isoDate';
+import { addDays, type IsoDate } from '../time/isoDate';
 import { getZonedDate } from '../time/timeZone';
+import type { Instant } from '../time/units';
 import { calculatePrayerDay } from './calculatePrayerDay';
-import { findPrayerPeriod } from './prayerPeriod';
+import { findPrayerPeriod, isNightPrayer } from './prayerPeriod';
 import { prayerSettingsDocument } from './tables';
 import {
   PRAYER_NAMES,
@@ -75,3 +76,30 @@ export function selectCurrentPrayerDate(state: RootState): IsoDate {
   // At high latitudes, tomorrow's Fajr can precede midnight.
   return periodDate < today ? periodDate : today;
 }
+
+/** The day of the next iftar: tomorrow once Maghrib has passed. */
+export const selectNextIftarDay = createSelector(
+  [selectPrayerPeriod, selectPrayerConfig],
+  (period, config): PrayerDay | null => {
+    if (!period || !config) {
+      return null;
+    }
+    const { name, date } = period.previous;
+    return calculatePrayerDay(
+      isNightPrayer(name) ? addDays(date, 1) : date,
+      config,
+    );
+  },
+);
+
+/** The start of the latest of the five prayers. Sunrise is not a prayer, so Fajr counts until Dhuhr. */
+export const selectCurrentPrayerStart = createSelector(
+  [selectPrayerPeriod, selectPrayerConfig],
+  (period, config): Instant | null => {
+    if (!period || !config) {
+      return null;
+    }
+    const { name, date, at } = period.previous;
+    return name === 'sunrise' ? calculatePrayerDay(date, config).fajr : at;
+  },
+);

@@ -9,7 +9,7 @@ import type { PrayerConfig, PrayerDay } from '../prayer/types';
 import { addDays, countDaysBetween, type IsoDate } from '../time/isoDate';
 import { getZonedDate } from '../time/timeZone';
 import { HOUR_MS, type Instant } from '../time/units';
-import { findEidStartingOn, type EidName } from './eid';
+import { findEid, type EidName } from './eid';
 
 const MAX_REMAINING_DAY_COUNT = 42;
 const IFTAR_DURATION_MS = HOUR_MS;
@@ -108,7 +108,7 @@ function findFastingPhase(
 
 function findEidPhase(today: IsoDate, config: HijriConfig): EidPhase | null {
   const hijriDate = toHijri(today, config);
-  const name = findEidStartingOn(hijriDate);
+  const name = findEid(hijriDate);
   return name && { kind: 'eid', name, eidId: `${name}-${hijriDate.year}` };
 }
 

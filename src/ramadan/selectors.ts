@@ -2,13 +2,18 @@ import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
 import type { Supplication } from '../library/bundleSchema';
 import { selectBundle } from '../library/selectors';
-import { selectPrayerConfig } from '../prayer/selectors';
+import {
+  selectNextIftarDay,
+  selectPrayerConfig,
+  selectPrayerPeriod,
+} from '../prayer/selectors';
 import { selectCurrentMinute } from '../state/deviceSlice';
 import type { RootState } from '../state/types';
 import { selectDocument, selectRow, selectRows } from '../storage/selectors';
 import { listDatesOfMonth, type IsoDate, type IsoMonth } from '../time/isoDate';
+import type { Instant } from '../time/units';
 import { countDaysToMakeUp } from './fastRules';
-import { findRamadanPhase, type RamadanPhase } from './phase';
+import { findRamadanPhase, type ActivePhase, type RamadanPhase } from './phase';
 import {
   eidGreetingDocument,
   fastingDaysTable,
@@ -26,6 +31,26 @@ export const selectRamadanPhase = createSelector(
     memoizeOptions: { resultEqualityCheck: shallowEqual },
   },
 );
+
+/** The fast's next target if it coincides with the next prayer, so that one countdown serves both. */
+export function selectSharedTargetName(
+  state: RootState,
+): ActivePhase['targetName'] | null {
+  const phase = selectRamadanPhase(state);
+  return phase?.kind === 'active' &&
+    phase.targetAt === selectPrayerPeriod(state)?.next.at
+    ? phase.targetName
+    : null;
+}
+
+/** In Ramadan, from Isha to Fajr: the night's imsak, if it precedes Fajr. */
+export function selectImsakBeforeFajr(state: RootState): Instant | null {
+  const day = selectNextIftarDay(state);
+  const isRamadanNight =
+    selectRamadanPhase(state)?.kind === 'active' &&
+    selectPrayerPeriod(state)?.next.name === 'fajr';
+  return isRamadanNight && day && day.imsak < day.fajr ? day.imsak : null;
+}
 
 export function selectIsEidDismissed(state: RootState, eidId: string): boolean {
   return selectDocument(state, eidGreetingDocument).dismissedEidId === eidId;

@@ -33,8 +33,8 @@ test.each([
 
 test.each([
   '2026-12-27T23:59+03:00',
-  '2027-03-10T00:00+03:00',
-  '2027-05-17T00:00+03:00',
+  '2027-03-12T00:00+03:00',
+  '2027-05-20T00:00+03:00',
 ])('there is no phase at %s', timestamp => {
   expect(findPhaseAt(timestamp)).toBeNull();
 });
@@ -77,13 +77,16 @@ test('C15: with the calendar adjusted by -1, 9 March is the last fast', () => {
   });
 });
 
-test('Eid al-Adha has its own greeting', () => {
-  expect(findPhaseAt('2027-05-16T00:00+03:00')).toEqual({
-    kind: 'eid',
-    name: 'adha',
-    eidId: 'adha-1448',
-  });
-});
+test.each(['2027-05-16T00:00+03:00', '2027-05-19T23:59+03:00'])(
+  'Eid al-Adha is greeted at %s',
+  timestamp => {
+    expect(findPhaseAt(timestamp)).toEqual({
+      kind: 'eid',
+      name: 'adha',
+      eidId: 'adha-1448',
+    });
+  },
+);
 
 test.each([
   [10, 1, true],

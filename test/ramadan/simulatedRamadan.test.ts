@@ -83,10 +83,10 @@ describe.each([
     );
   });
 
-  test('Eid lasts all of 9 March', () => {
+  test('Eid lasts from 9 to 11 March', () => {
     const expected = { kind: 'eid', name: 'fitr', eidId: 'fitr-1448' };
 
     expect(findPhase(getMidnight('2027-03-09'))).toEqual(expected);
-    expect(findPhase(getMidnight('2027-03-10') - MINUTE_MS)).toEqual(expected);
+    expect(findPhase(getMidnight('2027-03-12') - MINUTE_MS)).toEqual(expected);
   });
 });

@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { toHijri } from '../../calendar/hijri';
+import { selectHijriConfig } from '../../calendar/selectors';
 import { useFastStatus } from '../../components/ramadan/useFastStatus';
 import { CheckMark } from '../../components/ui/CheckMark';
 import { Row } from '../../components/ui/Row';
@@ -11,6 +13,8 @@ import type { IsoDate } from '../../time/isoDate';
 export function FastCheckRow({ date }: { date: IsoDate }): ReactElement {
   const { t } = useTranslation();
   const today = useAppSelector(selectCityDate);
+  const config = useAppSelector(selectHijriConfig);
+  const dayNumber = toHijri(date, config).day;
   const { status, setStatus } = useFastStatus(date);
   const isFasted = status === 'fasted';
   return (
@@ -18,7 +22,9 @@ export function FastCheckRow({ date }: { date: IsoDate }): ReactElement {
       role="checkbox"
       aria-checked={isFasted}
       title={
-        date === today ? t('ramadan.fastedToday') : t('ramadan.fastedYesterday')
+        date === today
+          ? t('ramadan.fastedToday', { dayNumber })
+          : t('ramadan.fastedYesterday', { dayNumber })
       }
       subtitle={status === 'toMakeUp' ? t('ramadan.today.toMakeUp') : undefined}
       trailing={<CheckMark checked={isFasted} />}

@@ -9,6 +9,7 @@ import { Text } from '../../components/ui/Text';
 import { Touchable } from '../../components/ui/Touchable';
 import { selectCityDate } from '../../prayer/selectors';
 import type { ActivePhase } from '../../ramadan/phase';
+import { selectSharedTargetName } from '../../ramadan/selectors';
 import { useAppSelector } from '../../state/hooks';
 import { SPACING } from '../../theme/tokens';
 
@@ -16,6 +17,7 @@ export function FastCountdown({ phase }: { phase: ActivePhase }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const today = useAppSelector(selectCityDate);
+  const isCountdownInSky = useAppSelector(selectSharedTargetName) !== null;
   const formatTime = useCityClock();
   const { fastDate, dayNumber, targetName, targetAt } = phase;
   return (
@@ -34,12 +36,18 @@ export function FastCountdown({ phase }: { phase: ActivePhase }): ReactElement {
       </View>
       <View style={styles.countdownLine}>
         <View style={styles.labels}>
-          <Text weight="500">{t(`ramadan.timeUntil.${targetName}`)}</Text>
+          <Text weight="500">
+            {isCountdownInSky
+              ? t(`prayer.${targetName}`)
+              : t(`ramadan.timeUntil.${targetName}`)}
+          </Text>
           <Text variant="footnote" color="secondaryText" tabular>
             {t('ramadan.atTime', { time: formatTime(targetAt) })}
           </Text>
         </View>
-        <Countdown target={targetAt} variant="largeTitle" />
+        {!isCountdownInSky && (
+          <Countdown target={targetAt} variant="largeTitle" />
+        )}
       </View>
     </Touchable>
   );

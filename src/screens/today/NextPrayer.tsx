@@ -8,9 +8,14 @@ import { Text } from '../../components/ui/Text';
 import { getPrayerLabel } from '../../prayer/labels';
 import { selectPrayerSettings } from '../../prayer/selectors';
 import type { PrayerPeriod } from '../../prayer/types';
+import {
+  selectImsakBeforeFajr,
+  selectSharedTargetName,
+} from '../../ramadan/selectors';
 import { selectCurrentMinute } from '../../state/deviceSlice';
 import { useAppSelector } from '../../state/hooks';
 import { SPACING } from '../../theme/tokens';
+import { ImsakNotice } from './ImsakNotice';
 import { QiblaChip } from './QiblaChip';
 
 interface NextPrayerProps {
@@ -21,15 +26,19 @@ interface NextPrayerProps {
 export function NextPrayer({ period, tint }: NextPrayerProps): ReactElement {
   const { t } = useTranslation();
   const { method } = useAppSelector(selectPrayerSettings);
+  const sharedTargetName = useAppSelector(selectSharedTargetName);
+  const imsak = useAppSelector(selectImsakBeforeFajr);
   const formatTime = useCityClock();
   const { previous, next } = period;
   return (
     <View>
       <View style={styles.line}>
         <Text weight="500" style={[styles.label, { color: tint }]}>
-          {t('today.timeUntil', {
-            prayer: getPrayerLabel(t, next.name, method),
-          })}
+          {sharedTargetName
+            ? t(`ramadan.timeUntil.${sharedTargetName}`)
+            : t('today.timeUntil', {
+                prayer: getPrayerLabel(t, next.name, method),
+              })}
         </Text>
         <QiblaChip />
       </View>
@@ -38,6 +47,7 @@ export function NextPrayer({ period, tint }: NextPrayerProps): ReactElement {
         variant="display"
         style={[styles.countdown, { color: tint }]}
       />
+      {imsak !== null && <ImsakNotice imsak={imsak} tint={tint} />}
       <PeriodProgress period={period} tint={tint} />
       <View style={[styles.line, styles.periodEnds]}>
         {[previous, next].map(({ name, at }) => (

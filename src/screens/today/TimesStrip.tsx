@@ -7,7 +7,10 @@ import { Divider } from '../../components/ui/Divider';
 import { useFontScale, useIsLargeText } from '../../components/ui/fontScale';
 import { Text } from '../../components/ui/Text';
 import { getPrayerLabel } from '../../prayer/labels';
-import { selectPrayerSettings } from '../../prayer/selectors';
+import {
+  selectNextIftarDay,
+  selectPrayerSettings,
+} from '../../prayer/selectors';
 import {
   PRAYER_NAMES,
   type PrayerDay,
@@ -16,6 +19,7 @@ import {
 import { useAppSelector } from '../../state/hooks';
 import { createThemedStyles } from '../../theme/theme';
 import { RADIUS, SPACING } from '../../theme/tokens';
+import type { IsoDate } from '../../time/isoDate';
 
 /** Six German labels need this window width at the default text size. */
 const MIN_SINGLE_ROW_WIDTH = 355;
@@ -82,11 +86,29 @@ export function TimesStrip({
         })}
       </View>
       <Divider />
-      <View style={styles.fastingTimes}>
-        <FastingTime label={t('prayer.imsak')} time={formatTime(day.imsak)} />
-        <FastingTime label={t('prayer.iftar')} time={formatTime(day.maghrib)} />
-      </View>
+      <FastingTimes today={day.date} />
     </Card>
+  );
+}
+
+function FastingTimes({ today }: { today: IsoDate }): ReactElement | null {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const formatTime = useCityClock();
+  const day = useAppSelector(selectNextIftarDay);
+  if (!day) {
+    return null;
+  }
+  return (
+    <View style={styles.fastingTimes}>
+      {day.date > today && (
+        <Text variant="callout" weight="600" color="accent">
+          {t('today.tomorrow')}
+        </Text>
+      )}
+      <FastingTime label={t('prayer.imsak')} time={formatTime(day.imsak)} />
+      <FastingTime label={t('prayer.iftar')} time={formatTime(day.maghrib)} />
+    </View>
   );
 }
 
