@@ -108,3 +108,23 @@ test('the longest phrase and the controls fit a 320 × 568 phone', async ({
     await expect(locator).toBeInViewport({ ratio: 1 });
   }
 });
+
+test.describe('when the next prayer begins during an unfinished set', () => {
+  test.beforeEach(async ({ app }) => {
+    await app.open('dhikr', createDhikrScenario('afterPrayer', 50));
+    await app.setNow('2027-01-15T13:30+03:00');
+  });
+
+  test('counting continues', async ({ page }) => {
+    await getTapArea(page).tap();
+
+    await expect(getTapArea(page)).toHaveAccessibleName('Count: 18 of 33');
+  });
+
+  test('a resume restarts the set', async ({ app, page }) => {
+    await app.setControl('device', { appState: 'background' });
+    await app.setControl('device', { appState: 'active' });
+
+    await expect(getTapArea(page)).toHaveAccessibleName('Count: 0 of 33');
+  });
+});

@@ -1,22 +1,30 @@
+import { selectCurrentPrayerStart } from '../prayer/selectors';
 import type { AppThunk, RootState } from '../state/types';
 import { selectRow } from '../storage/selectors';
-import { updateRow, type WriteThunk } from '../storage/write';
+import { saveRows } from '../storage/write';
+import { countChanged, countsStored, selectUnstoredCounts } from './dhikrSlice';
 import { getMaxCount, getProgress } from './progress';
 import { AFTER_PRAYER_SET_ID, FREE_SET, type DhikrSet } from './sets';
-import { dhikrCountsTable } from './tables';
+import { dhikrCountsTable, type DhikrCount } from './tables';
+
+function selectCountRow(
+  state: RootState,
+  setId: string,
+): DhikrCount | undefined {
+  return (
+    selectUnstoredCounts(state)[setId] ??
+    selectRow(state, dhikrCountsTable, setId)
+  );
+}
 
 export function selectDhikrCount(state: RootState, set: DhikrSet): number {
-  return selectRow(state, dhikrCountsTable, set.id)?.count ?? 0;
+  return Math.min(selectCountRow(state, set.id)?.count ?? 0, getMaxCount(set));
 }
 
 /** True if the free count is above 0 and newer than the count after prayer. */
 export function selectIsFreeCountInProgress(state: RootState): boolean {
-  const freeRow = selectRow(state, dhikrCountsTable, FREE_SET.id);
-  const afterPrayerRow = selectRow(
-    state,
-    dhikrCountsTable,
-    AFTER_PRAYER_SET_ID,
-  );
+  const freeRow = selectCountRow(state, FREE_SET.id);
+  const afterPrayerRow = selectCountRow(state, AFTER_PRAYER_SET_ID);
   if (!freeRow || freeRow.count === 0) {
     return false;
   }
@@ -26,47 +34,69 @@ export function selectIsFreeCountInProgress(state: RootState): boolean {
   );
 }
 
-/** `getNextCount` receives the stored count, so taps add up while a write is pending. */
-function updateCount(
-  set: DhikrSet,
-  getNextCount: (count: number) => number,
-): WriteThunk {
-  return (dispatch, _, { services }) =>
-    dispatch(
-      updateRow(dhikrCountsTable, set.id, stored => {
-        const count = getNextCount(
-          Math.min(stored?.count ?? 0, getMaxCount(set)),
-        );
-        const updatedAt = new Date(services.clock.now()).toISOString();
-        return stored?.count === count
-          ? stored
-          : { setId: set.id, count, updatedAt };
-      }),
-    );
+/** True if `set` is finished, or if its count belongs to an earlier prayer. */
+export function selectIsCountExpired(state: RootState, set: DhikrSet): boolean {
+  const row = selectCountRow(state, set.id);
+  if (!row || row.count === 0) {
+    return false;
+  }
+  const prayerStart = selectCurrentPrayerStart(state);
+  const isFromEarlierPrayer =
+    set.id === AFTER_PRAYER_SET_ID &&
+    prayerStart !== null &&
+    Date.parse(row.updatedAt) < prayerStart;
+  return isFromEarlierPrayer || getProgress(set, row.count).isFinished;
 }
 
-/** The haptic follows the write: a tap that the user felt is stored. */
-export function incrementCount(set: DhikrSet): AppThunk<Promise<void>> {
-  return async (dispatch, _, { services }) => {
-    const maxCount = getMaxCount(set);
-    let requestedCount = 0;
-    const isStored = await dispatch(
-      updateCount(set, count => {
-        requestedCount = count + 1;
-        return Math.min(requestedCount, maxCount);
-      }),
-    );
-    if (isStored && requestedCount <= maxCount) {
-      const { isAtBoundary } = getProgress(set, requestedCount);
+/** Writes the latest counts, so all taps made during one write share the next. */
+export function storeCounts(): AppThunk<Promise<void>> {
+  return (dispatch, getState, { taskQueue }) =>
+    taskQueue.run('storeDhikrCounts', async () => {
+      const rows = Object.values(selectUnstoredCounts(getState()));
+      if (
+        rows.length > 0 &&
+        (await dispatch(saveRows(dhikrCountsTable, rows)))
+      ) {
+        dispatch(countsStored(rows));
+      }
+    });
+}
+
+/** Changes the state at once and stores it in the background. */
+function setCount(set: DhikrSet, count: number): AppThunk {
+  return (dispatch, _, { services }) => {
+    const updatedAt = new Date(services.clock.now()).toISOString();
+    dispatch(countChanged({ setId: set.id, count, updatedAt }));
+    dispatch(storeCounts());
+  };
+}
+
+export function incrementCount(set: DhikrSet): AppThunk {
+  return (dispatch, getState, { services }) => {
+    const count = selectDhikrCount(getState(), set) + 1;
+    if (count <= getMaxCount(set)) {
+      dispatch(setCount(set, count));
+      const { isAtBoundary } = getProgress(set, count);
       services.haptics.play(isAtBoundary ? 'success' : 'tap');
     }
   };
 }
 
-export function decrementCount(set: DhikrSet): WriteThunk {
-  return updateCount(set, count => Math.max(count - 1, 0));
+export function decrementCount(set: DhikrSet): AppThunk {
+  return (dispatch, getState) => {
+    const count = selectDhikrCount(getState(), set);
+    dispatch(setCount(set, Math.max(count - 1, 0)));
+  };
 }
 
-export function resetCount(set: DhikrSet): WriteThunk {
-  return updateCount(set, () => 0);
+export function resetCount(set: DhikrSet): AppThunk {
+  return setCount(set, 0);
+}
+
+export function resetExpiredCount(set: DhikrSet): AppThunk {
+  return (dispatch, getState) => {
+    if (selectIsCountExpired(getState(), set)) {
+      dispatch(resetCount(set));
+    }
+  };
 }

@@ -16,7 +16,9 @@ const dhikrCountSchema = v.object({
   updatedAt: timestampSchema,
 });
 
-export const dhikrCountsTable: Table<v.InferOutput<typeof dhikrCountSchema>> = {
+export type DhikrCount = v.InferOutput<typeof dhikrCountSchema>;
+
+export const dhikrCountsTable: Table<DhikrCount> = {
   name: 'dhikrCounts',
   loading: 'atLaunch',
   schema: dhikrCountSchema,

@@ -1,6 +1,7 @@
 import { shallowEqual } from 'react-redux';
 import { selectAlertInputs } from '../alerts/selectors';
 import { synchronizeAlerts } from '../alerts/synchronize';
+import { registerDhikrListeners } from '../dhikr/listeners';
 import { i18n } from '../i18n/i18n';
 import { registerJournalListeners } from '../journal/listeners';
 import { registerLibraryListeners } from '../library/listeners';
@@ -46,6 +47,7 @@ function registerSynchronization(
 /** These write and schedule, so they are registered only after loading succeeded. */
 export function registerSubjectListeners(startListening: StartListening): void {
   registerJournalListeners(startListening);
+  registerDhikrListeners(startListening);
   registerPremiumListeners(startListening);
   registerLibraryListeners(startListening);
   registerSynchronization(startListening, selectAlertInputs, synchronizeAlerts);

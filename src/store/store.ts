@@ -5,6 +5,7 @@ import {
   type Store,
 } from '@reduxjs/toolkit';
 import { alertsSlice } from '../alerts/alertsSlice';
+import { dhikrSlice } from '../dhikr/dhikrSlice';
 import { journalSlice } from '../journal/journalSlice';
 import { librarySlice } from '../library/librarySlice';
 import { premiumSlice } from '../premium/premiumSlice';
@@ -23,6 +24,7 @@ export type AppStore = Store<RootState> & { dispatch: AppDispatch };
 const rootReducer = combineSlices(
   alertsSlice,
   deviceSlice,
+  dhikrSlice,
   journalSlice,
   launchSlice,
   librarySlice,

@@ -1,20 +1,26 @@
 import { useEffect, useState } from 'react';
-import { resetCount, selectDhikrCount } from '../../dhikr/counter';
-import { getProgress } from '../../dhikr/progress';
+import {
+  resetExpiredCount,
+  selectDhikrCount,
+  selectIsCountExpired,
+} from '../../dhikr/counter';
 import type { DhikrSet } from '../../dhikr/sets';
+import { selectIsForeground } from '../../state/deviceSlice';
 import { useAppDispatch, useAppSelector } from '../../state/hooks';
 
-/** Returns the stored count. A set that is already finished on mount restarts from 0. */
+/** Returns the count. An expired one restarts on mount and on resume, never during counting. */
 export function useDhikrCount(set: DhikrSet): number {
   const dispatch = useAppDispatch();
-  const storedCount = useAppSelector(state => selectDhikrCount(state, set));
-  const [isRestarting, setIsRestarting] = useState(
-    () => getProgress(set, storedCount).isFinished,
-  );
+  const count = useAppSelector(state => selectDhikrCount(state, set));
+  const isExpired = useAppSelector(state => selectIsCountExpired(state, set));
+  const isForeground = useAppSelector(selectIsForeground);
+  // Hides the expired count in the first frame, before the effect resets it.
+  const [isRestarting, setIsRestarting] = useState(isExpired);
   useEffect(() => {
-    if (isRestarting) {
-      dispatch(resetCount(set)).then(() => setIsRestarting(false));
+    if (isForeground) {
+      dispatch(resetExpiredCount(set));
+      setIsRestarting(false);
     }
-  }, [dispatch, isRestarting, set]);
-  return isRestarting ? 0 : storedCount;
+  }, [dispatch, isForeground, set]);
+  return isRestarting ? 0 : count;
 }
