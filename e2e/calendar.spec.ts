@@ -1,3 +1,4 @@
+import { openCityPicker, selectSearchResult } from './support/cities';
 import { expect, test } from './support/fixtures';
 
 const FIRST_OF_RAMADAN = '2027-02-08T10:00:00+03:00';
@@ -192,4 +193,21 @@ test('a resume returns from another month to today', async ({ app, page }) => {
   await app.setControl('device', { appState: 'active' });
 
   await expect(getSelectedDay(page)).toHaveAccessibleName(/Today, 26 Ramadan/);
+});
+
+test('C17: a calendar chosen in Settings survives a change of method', async ({
+  app,
+  page,
+}) => {
+  await app.open('settings', { now: '2026-02-18T15:00+03:00' });
+  await chooseSetting(page, 'Hijri calendar', /^Diyanet/);
+  await app.waitUntilIdle();
+  await app.restart('times');
+
+  await openCityPicker(page);
+  await selectSearchResult(page, 'Makkah');
+  await app.getButton('Use Umm al-Qura').click();
+  await app.waitUntilIdle();
+
+  await expect(app.getText('30 Sha’ban 1447')).toBeVisible();
 });

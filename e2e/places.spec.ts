@@ -1,4 +1,8 @@
-import { openCityPicker, selectSearchResult } from './support/cities';
+import {
+  ADJUSTED_MAGHRIB_SCENARIO,
+  openCityPicker,
+  selectSearchResult,
+} from './support/cities';
 import { expect, test } from './support/fixtures';
 
 test('a searched city replaces the times, and a recent city restores them', async ({
@@ -91,4 +95,51 @@ test.describe('after the device zone changed and the user kept the city', () => 
     await app.setControl('device', { timeZone: 'Europe/Berlin' });
     await expect(page.getByText(offerText)).toBeVisible();
   });
+});
+
+test.describe('with an adjusted Maghrib', () => {
+  test.beforeEach(async ({ app, page }) => {
+    await app.open('times', ADJUSTED_MAGHRIB_SCENARIO);
+    await openCityPicker(page);
+  });
+
+  test('a new city can reset the adjustment', async ({ app, page }) => {
+    await selectSearchResult(page, 'Bursa');
+    await app.getButton('Reset').click();
+
+    await expect(app.getText('Diyanet')).toBeVisible();
+  });
+
+  test('a kept adjustment shows on Times and in the month table', async ({
+    app,
+    page,
+  }) => {
+    await selectSearchResult(page, 'Bursa');
+    await app.getButton('Keep').click();
+    await expect(app.getText('Diyanet, adjusted')).toBeVisible();
+
+    await app.restart('times/month');
+
+    await expect(app.getText('Method: Diyanet · Maghrib −7 min')).toBeVisible();
+  });
+
+  test('the method offer follows the question', async ({ app, page }) => {
+    await selectSearchResult(page, 'Makkah');
+    await app.getButton('Reset').click();
+
+    await expect(app.getButton('Use Umm al-Qura')).toBeVisible();
+  });
+});
+
+test('the method offer names the calendar that it would select', async ({
+  app,
+  page,
+}) => {
+  await app.open('times');
+  await openCityPicker(page);
+  await selectSearchResult(page, 'Toronto');
+
+  await expect(
+    app.getText('The Hijri calendar would change too, to Umm al-Qura.'),
+  ).toBeVisible();
 });

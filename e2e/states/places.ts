@@ -1,5 +1,9 @@
 import { SAMPLE_CITIES } from '../../dev/sampleData/cities';
-import { openCityPicker, selectSearchResult } from '../support/cities';
+import {
+  ADJUSTED_MAGHRIB_SCENARIO,
+  openCityPicker,
+  selectSearchResult,
+} from '../support/cities';
 
 export const placesStates = [
   {
@@ -39,6 +43,26 @@ export const placesStates = [
       await selectSearchResult(page, 'Toronto');
       await page.getByRole('dialog').waitFor();
     },
+  },
+  {
+    name: 'places-adjustments',
+    path: 'times',
+    scenario: ADJUSTED_MAGHRIB_SCENARIO,
+    async prepare({ page }) {
+      await openCityPicker(page);
+      await selectSearchResult(page, 'Bursa');
+      await page.getByRole('dialog').waitFor();
+    },
+  },
+  {
+    name: 'places-adjustments-times',
+    path: 'times',
+    scenario: ADJUSTED_MAGHRIB_SCENARIO,
+  },
+  {
+    name: 'places-adjustments-month',
+    path: 'times/month',
+    scenario: ADJUSTED_MAGHRIB_SCENARIO,
   },
   {
     name: 'places-time-zone-changed',

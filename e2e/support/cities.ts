@@ -10,3 +10,18 @@ export async function openCityPicker(page, currentCityName = /stanbul/) {
   await page.getByRole('button', { name: currentCityName }).first().click();
   await page.getByRole('searchbox').waitFor();
 }
+
+export const ADJUSTED_MAGHRIB_SCENARIO = {
+  documents: {
+    prayerSettings: {
+      adjustments: {
+        fajr: 0,
+        sunrise: 0,
+        dhuhr: 0,
+        asr: 0,
+        maghrib: -7,
+        isha: 0,
+      },
+    },
+  },
+};

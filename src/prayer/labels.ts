@@ -1,6 +1,11 @@
 import type { TFunction } from 'i18next';
 import { getImsakOffset } from './calculatePrayerDay';
-import type { Method, PrayerName } from './types';
+import {
+  PRAYER_NAMES,
+  type Method,
+  type PrayerName,
+  type PrayerSettings,
+} from './types';
 
 /** Turkish calls Fajr "İmsak" where `method` makes the two one time, and "Sabah" elsewhere. */
 export function getPrayerLabel(
@@ -35,4 +40,15 @@ export function formatAdjustment(t: TFunction, minutes: number): string {
   return t('prayer.minutes', {
     minutes: minutes === 0 ? '0' : `${sign}${Math.abs(minutes)}`,
   });
+}
+
+/** Returns a note such as "Maghrib −7 min" for each adjusted time. */
+export function listAdjustmentNotes(
+  t: TFunction,
+  { method, adjustments }: PrayerSettings,
+): string[] {
+  return PRAYER_NAMES.filter(name => adjustments[name] !== 0).map(
+    name =>
+      `${getPrayerLabel(t, name, method)} ${formatAdjustment(t, adjustments[name])}`,
+  );
 }

@@ -5,7 +5,7 @@ import { selectPrayerSettings } from './selectors';
 import { MAX_ADJUSTMENT_MINUTES, prayerSettingsDocument } from './tables';
 import type { Madhab, Method, PrayerName } from './types';
 
-/** A change of `method` also preselects its Hijri calendar. */
+/** A change of `method` also preselects its Hijri calendar, unless the user has set one. */
 export function setMethod(method: Method): WriteThunk {
   return async (dispatch, getState) => {
     if (selectPrayerSettings(getState()).method === method) {
@@ -18,7 +18,11 @@ export function setMethod(method: Method): WriteThunk {
       return false;
     }
     const source = getDefaultCalendarSource(method);
-    return dispatch(updateDocument(calendarSettingsDocument, { source }));
+    return dispatch(
+      updateDocument(calendarSettingsDocument, ({ isCustomized }) =>
+        isCustomized ? {} : { source },
+      ),
+    );
   };
 }
 

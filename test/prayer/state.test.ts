@@ -107,6 +107,18 @@ test('choosing the current method again keeps the user’s calendar', async () =
   );
 });
 
+test('a change of method keeps a customized calendar', async () => {
+  const app = await startTestApp({
+    documents: { calendarSettings: { source: 'diyanet', isCustomized: true } },
+  });
+
+  await app.dispatch(setMethod('isna'));
+
+  expect(app.select(selectDocument, calendarSettingsDocument).source).toBe(
+    'diyanet',
+  );
+});
+
 test('concurrent steps add up and stop at 30 minutes', async () => {
   const app = await startTestApp();
 

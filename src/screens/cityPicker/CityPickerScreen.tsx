@@ -13,10 +13,14 @@ import {
 } from '../../places/selectors';
 import { setCity } from '../../places/thunks';
 import { getDefaultMethod } from '../../prayer/defaults';
-import { selectPrayerSettings } from '../../prayer/selectors';
+import {
+  selectAdjustedTimeCount,
+  selectPrayerSettings,
+} from '../../prayer/selectors';
 import type { City } from '../../services/geoService';
 import { selectLanguage } from '../../settings/selectors';
 import { useAppDispatch, useAppSelector } from '../../state/hooks';
+import { AdjustmentsSheet } from './AdjustmentsSheet';
 import { MethodOfferSheet, type MethodOffer } from './MethodOfferSheet';
 
 export function CityPickerScreen({
@@ -29,6 +33,8 @@ export function CityPickerScreen({
   const recentCities = useAppSelector(selectRecentCities);
   const currentMethod = useAppSelector(selectPrayerSettings).method;
   const declinedMethods = useAppSelector(selectDeclinedMethods);
+  const isAdjusted = useAppSelector(selectAdjustedTimeCount) > 0;
+  const [isConfirmingAdjustments, setIsConfirmingAdjustments] = useState(false);
   const [methodOffer, setMethodOffer] = useState<MethodOffer>();
 
   function closePicker(): void {
@@ -39,10 +45,8 @@ export function CityPickerScreen({
     }
   }
 
-  async function saveCity(city: City): Promise<void> {
-    if (!(await dispatch(setCity(city)))) {
-      return;
-    }
+  function offerMethodOrClose(city: City): void {
+    setIsConfirmingAdjustments(false);
     const offeredMethod = getDefaultMethod(language, city.country);
     if (
       offeredMethod === currentMethod ||
@@ -51,6 +55,17 @@ export function CityPickerScreen({
       closePicker();
     } else {
       setMethodOffer({ city, currentMethod, offeredMethod });
+    }
+  }
+
+  async function saveCity(city: City): Promise<void> {
+    if (!(await dispatch(setCity(city)))) {
+      return;
+    }
+    if (isAdjusted && city.id !== currentCity?.id) {
+      setIsConfirmingAdjustments(true);
+    } else {
+      offerMethodOrClose(city);
     }
   }
 
@@ -80,6 +95,9 @@ export function CityPickerScreen({
           </Group>
         )}
       </CityChooser>
+      {isConfirmingAdjustments && currentCity && (
+        <AdjustmentsSheet onClose={() => offerMethodOrClose(currentCity)} />
+      )}
       {methodOffer && (
         <MethodOfferSheet {...methodOffer} onClose={closePicker} />
       )}

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { selectCalendarSettings } from '../../calendar/selectors';
 import { useTimePreview } from '../../components/prayer/useTimePreview';
 import { Button } from '../../components/ui/Button';
 import { Group } from '../../components/ui/Group';
@@ -9,6 +10,7 @@ import { Sheet } from '../../components/ui/Sheet';
 import { Text } from '../../components/ui/Text';
 import { selectCityName } from '../../places/selectors';
 import { declineMethod } from '../../places/thunks';
+import { getDefaultCalendarSource } from '../../prayer/defaults';
 import { setMethod } from '../../prayer/thunks';
 import type { Method } from '../../prayer/types';
 import type { City } from '../../services/geoService';
@@ -32,6 +34,14 @@ export function MethodOfferSheet({
   const cityName = useAppSelector(selectCityName);
   const previewTime = useTimePreview(city);
   const offeredMethodName = t(`prayer.methods.${offeredMethod}`);
+  const calendar = useAppSelector(selectCalendarSettings);
+  const offeredSource = getDefaultCalendarSource(offeredMethod);
+  const calendarNote =
+    calendar.isCustomized || calendar.source === offeredSource
+      ? undefined
+      : t('places.methodOffer.calendarNote', {
+          calendar: t(`calendar.sources.${offeredSource}.name`),
+        });
 
   function acceptOffer(): void {
     dispatch(setMethod(offeredMethod));
@@ -51,7 +61,7 @@ export function MethodOfferSheet({
           method: offeredMethodName,
         })}
       </Text>
-      <Group>
+      <Group footer={calendarNote}>
         {[offeredMethod, currentMethod].map(method => (
           <Row
             key={method}

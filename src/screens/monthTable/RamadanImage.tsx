@@ -11,8 +11,7 @@ import { Signature } from '../../components/share/Signature';
 import { selectCityName } from '../../places/selectors';
 import { calculatePrayerDay } from '../../prayer/calculatePrayerDay';
 import { selectCityDate } from '../../prayer/selectors';
-import { PRAYER_NAMES, type PrayerConfig } from '../../prayer/types';
-import { formatAdjustment, getPrayerLabel } from '../../prayer/labels';
+import type { PrayerConfig } from '../../prayer/types';
 import { selectFormatLocale } from '../../settings/selectors';
 import { useAppSelector } from '../../state/hooks';
 import { LIGHT_COLORS } from '../../theme/colors';
@@ -30,24 +29,6 @@ interface RamadanImageProps {
   onReady: () => void;
 }
 
-/** Recipients cannot see the sender's settings, so the image names those that move a time. */
-function listSettingNotes(
-  t: TFunction,
-  { method, madhab, adjustments }: PrayerConfig,
-): string[] {
-  const adjustmentNotes = PRAYER_NAMES.filter(
-    name => adjustments[name] !== 0,
-  ).map(
-    name =>
-      `${getPrayerLabel(t, name, method)} ${formatAdjustment(t, adjustments[name])}`,
-  );
-  const madhabNotes =
-    madhab === 'hanafi'
-      ? [`${t('prayer.names.asr')}: ${t('prayer.madhabs.hanafi')}`]
-      : [];
-  return [...madhabNotes, ...adjustmentNotes];
-}
-
 export function RamadanImage({
   dates,
   config,
@@ -60,10 +41,6 @@ export function RamadanImage({
   const days = dates.map(date => calculatePrayerDay(date, config));
   const rows = createTimetableRows(t, days, today, config, locale);
   const hijriDate = toHijri(dates[0], config.hijri);
-  const legend = [
-    formatLegend(t, rows, config.method),
-    ...listSettingNotes(t, config),
-  ].join(' · ');
   return (
     <View onLayout={onReady} style={CANVAS_SIZE}>
       <View style={styles.artwork}>
@@ -94,7 +71,7 @@ export function RamadanImage({
             color={LIGHT_COLORS.secondaryText}
             style={styles.legend}
           >
-            {legend}
+            {formatLegend(t, rows, config)}
           </ImageText>
           <Signature color={LIGHT_COLORS.accent} />
         </View>

@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { Divider } from '../../components/ui/Divider';
 import { useIsLargeText } from '../../components/ui/fontScale';
@@ -37,6 +37,16 @@ export function Timetable({
   const { width } = useSafeAreaFrame();
   const isLargeText = useIsLargeText();
   const rows = createTimetableRows(t, days, today, config, locale);
+  const legend = (
+    <Text
+      variant="footnote"
+      color="secondaryText"
+      align="center"
+      style={styles.legend}
+    >
+      {formatLegend(t, rows, config)}
+    </Text>
+  );
 
   if (isLargeText || width < MIN_GRID_WIDTH) {
     return (
@@ -45,6 +55,7 @@ export function Timetable({
         data={rows}
         renderItem={({ item }) => <StackedRow row={item} />}
         ListHeaderComponent={controls}
+        ListFooterComponent={legend}
         ItemSeparatorComponent={Divider}
         contentContainerStyle={{ paddingBottom: bottomInset }}
       />
@@ -67,14 +78,7 @@ export function Timetable({
         ItemSeparatorComponent={Divider}
       />
       <Divider />
-      <Text
-        variant="footnote"
-        color="secondaryText"
-        align="center"
-        style={[styles.legend, { marginBottom: bottomInset }]}
-      >
-        {formatLegend(t, rows, config.method)}
-      </Text>
+      <View style={{ marginBottom: bottomInset }}>{legend}</View>
     </>
   );
 }

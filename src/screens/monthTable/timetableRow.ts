@@ -2,13 +2,18 @@ import type { TFunction } from 'i18next';
 import { formatHijriDate } from '../../calendar/format';
 import { toHijri } from '../../calendar/hijri';
 import { findAdjacentDay } from '../../prayer/adjacentDay';
-import { getFastingLabel, getPrayerLabel } from '../../prayer/labels';
+import {
+  getFastingLabel,
+  getPrayerLabel,
+  listAdjustmentNotes,
+} from '../../prayer/labels';
 import {
   PRAYER_NAMES,
   type Method,
   type PrayerConfig,
   type PrayerDay,
   type PrayerName,
+  type PrayerSettings,
 } from '../../prayer/types';
 import {
   formatDate,
@@ -123,18 +128,27 @@ export function createTimetableRows(
   });
 }
 
-/** Names `method` and explains each mark that occurs in `rows`. */
+/** Names the `settings` that move a time and explains each mark that occurs in `rows`. */
 export function formatLegend(
   t: TFunction,
   rows: TimetableRow[],
-  method: Method,
+  settings: PrayerSettings,
 ): string {
   const usedMarks = rows.flatMap(row => row.times.flatMap(time => time.marks));
   const explanations = MARKS.filter(mark => usedMarks.includes(mark)).map(
     mark => `${MARK_SYMBOLS[mark]} ${t(`prayer.${mark}`)}`,
   );
   const methodLabel = t('prayer.month.method', {
-    method: t(`prayer.methods.${method}`),
+    method: t(`prayer.methods.${settings.method}`),
   });
-  return [methodLabel, ...explanations].join(' · ');
+  const madhabNotes =
+    settings.madhab === 'hanafi'
+      ? [`${t('prayer.names.asr')}: ${t('prayer.madhabs.hanafi')}`]
+      : [];
+  return [
+    methodLabel,
+    ...madhabNotes,
+    ...listAdjustmentNotes(t, settings),
+    ...explanations,
+  ].join(' · ');
 }

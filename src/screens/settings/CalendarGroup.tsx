@@ -26,7 +26,12 @@ export function CalendarGroup(): ReactElement {
   const today = useAppSelector(selectCityDate);
 
   function updateSettings(changes: Partial<CalendarSettings>): void {
-    dispatch(updateDocument(calendarSettingsDocument, changes));
+    dispatch(
+      updateDocument(calendarSettingsDocument, {
+        ...changes,
+        isCustomized: true,
+      }),
+    );
   }
 
   function formatToday(adjustmentDays: number): string {

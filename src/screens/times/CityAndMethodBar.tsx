@@ -7,6 +7,7 @@ import { Sheet } from '../../components/ui/Sheet';
 import { Text } from '../../components/ui/Text';
 import { Touchable } from '../../components/ui/Touchable';
 import { selectCityName } from '../../places/selectors';
+import { selectAdjustedTimeCount } from '../../prayer/selectors';
 import type { PrayerConfig, PrayerDay } from '../../prayer/types';
 import { useAppSelector } from '../../state/hooks';
 import { SPACING } from '../../theme/tokens';
@@ -24,8 +25,12 @@ export function CityAndMethodBar({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const cityName = useAppSelector(selectCityName);
+  const isAdjusted = useAppSelector(selectAdjustedTimeCount) > 0;
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const methodName = t(`prayer.methods.${config.method}`);
+  const methodLabel = isAdjusted
+    ? t('prayer.times.adjustedMethod', { method: methodName })
+    : methodName;
 
   function openSettings(): void {
     setIsSheetOpen(false);
@@ -45,13 +50,13 @@ export function CityAndMethodBar({
         </Text>
       </Touchable>
       <Touchable
-        aria-label={t('prayer.times.explainMethod', { method: methodName })}
+        aria-label={t('prayer.times.explainMethod', { method: methodLabel })}
         onPress={() => setIsSheetOpen(true)}
         style={styles.button}
       >
         <Icon name="info" size={18} color="secondaryText" />
         <Text variant="callout" color="secondaryText" style={styles.label}>
-          {methodName}
+          {methodLabel}
         </Text>
       </Touchable>
       <Sheet
