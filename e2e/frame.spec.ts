@@ -1,6 +1,6 @@
 import { expect, test } from './support/fixtures';
 
-async function choose(page, rowTitle, choiceLabel) {
+async function chooseOption(page, rowTitle, choiceLabel) {
   await page.getByRole('button', { name: rowTitle }).click();
   await page.getByRole('radio', { name: choiceLabel }).click();
 }
@@ -11,7 +11,7 @@ test('acceptance check 10: a language change shows at once on Today', async ({
 }) => {
   await app.open('settings');
 
-  await choose(page, 'Language', 'Deutsch');
+  await chooseOption(page, 'Language', 'Deutsch');
   await app.getButton('Zurück').click();
 
   await expect(app.getButton('Wie fühlst du dich?')).toBeVisible();
@@ -23,7 +23,7 @@ test('the dark appearance overrides a light system and survives a restart', asyn
 }) => {
   await app.open('settings');
 
-  await choose(page, 'Appearance', 'Dark');
+  await chooseOption(page, 'Appearance', 'Dark');
   await app.waitUntilIdle();
   await app.restart();
 
@@ -40,7 +40,7 @@ test('a setting that cannot be saved says so and keeps its value', async ({
   await app.open('settings');
   await app.setControl('storage', { failure: 'writes' });
 
-  await choose(page, 'Language', 'Deutsch');
+  await chooseOption(page, 'Language', 'Deutsch');
 
   await expect(page.getByRole('status')).toContainText('could not be saved');
   await expect(app.getButton('Language English')).toBeVisible();

@@ -35,7 +35,7 @@ export function createRuntime(services: Services): Runtime {
   registerLanguageListener(startListening);
   let stopWatchingDevice: (() => void) | undefined;
 
-  async function launch(): Promise<boolean> {
+  async function runLaunch(): Promise<boolean> {
     if (selectLaunchStatus(store.getState()) === 'ready') {
       return true;
     }
@@ -51,7 +51,7 @@ export function createRuntime(services: Services): Runtime {
   }
 
   function start(): Promise<boolean> {
-    return taskQueue.run('launch', launch);
+    return taskQueue.run('launch', runLaunch);
   }
 
   return {

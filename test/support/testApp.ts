@@ -18,7 +18,7 @@ afterEach(() => {
   runningRuntimes.clear();
 });
 
-async function launch(runtime, controls, storage) {
+async function launchApp(runtime, controls, storage) {
   runningRuntimes.add(runtime);
   await runtime.start();
   await runtime.waitUntilIdle();
@@ -45,7 +45,7 @@ async function launch(runtime, controls, storage) {
     /** Returns a new app on the same services, as after the process was killed. */
     restart() {
       runtime.stop();
-      return launch(createRuntime(runtime.services), controls, storage);
+      return launchApp(createRuntime(runtime.services), controls, storage);
     },
   };
 }
@@ -68,5 +68,5 @@ export async function startTestApp(
     ...serviceOverrides,
   });
   await storeScenarioData(runtime, scenario);
-  return launch(runtime, controls, storage);
+  return launchApp(runtime, controls, storage);
 }
