@@ -13,8 +13,8 @@ import { Button } from '../../components/ui/Button';
 import { Screen } from '../../components/ui/Screen';
 import { useReducedMotion } from '../../components/ui/useReducedMotion';
 import type { TabScreenProps } from '../../navigation/routes';
+import { useResetOnReentry } from '../../navigation/useResetOnReentry';
 import { selectCityDate } from '../../prayer/selectors';
-import { selectIsForeground } from '../../state/deviceSlice';
 import { useAppSelector } from '../../state/hooks';
 import type { IsoDate } from '../../time/isoDate';
 import { CalendarMonth } from './CalendarMonth';
@@ -28,7 +28,6 @@ export function CalendarScreen({
 }: TabScreenProps<'Calendar'>): ReactElement {
   const { t } = useTranslation();
   const today = useAppSelector(selectCityDate);
-  const isForeground = useAppSelector(selectIsForeground);
   const isMotionReduced = useReducedMotion();
   const scrollRef = useRef<ScrollView>(null);
   const [selectedDate, selectDate] = useDateSelection(today);
@@ -52,12 +51,11 @@ export function CalendarScreen({
     }
   }, [handleJumpToDate, navigation, requestedDate]);
 
-  // A holy night's alert carries no date, so the app must resume on today.
-  useEffect(() => {
-    if (!isForeground) {
-      handleJumpToDate(today);
-    }
-  }, [handleJumpToDate, isForeground, today]);
+  const showToday = useCallback(
+    () => handleJumpToDate(today),
+    [handleJumpToDate, today],
+  );
+  useResetOnReentry(showToday);
 
   return (
     <Screen
@@ -69,7 +67,7 @@ export function CalendarScreen({
             variant="plain"
             label={t('common.today')}
             aria-label={t('calendar.goToToday')}
-            onPress={() => handleJumpToDate(today)}
+            onPress={showToday}
           />
         )
       }

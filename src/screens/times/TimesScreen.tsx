@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { formatHijriDate } from '../../calendar/format';
@@ -9,11 +9,11 @@ import { SwipeArea } from '../../components/time/SwipeArea';
 import { Button } from '../../components/ui/Button';
 import { Group } from '../../components/ui/Group';
 import { Screen } from '../../components/ui/Screen';
+import { useResetOnReentry } from '../../navigation/useResetOnReentry';
 import { calculatePrayerDay } from '../../prayer/calculatePrayerDay';
 import { selectCityDate, selectPrayerConfig } from '../../prayer/selectors';
 import { PRAYER_NAMES } from '../../prayer/types';
 import { selectFormatLocale } from '../../settings/selectors';
-import { selectIsForeground } from '../../state/deviceSlice';
 import { useAppSelector } from '../../state/hooks';
 import { SPACING } from '../../theme/tokens';
 import { formatDate } from '../../time/format';
@@ -30,15 +30,11 @@ export function TimesScreen(): ReactElement | null {
   const config = useAppSelector(selectPrayerConfig);
   const today = useAppSelector(selectCityDate);
   const locale = useAppSelector(selectFormatLocale);
-  const isForeground = useAppSelector(selectIsForeground);
   const [dayOffset, setDayOffset] = useState(0);
 
   // After a resume, another day's iftar could be mistaken for today's.
-  useEffect(() => {
-    if (!isForeground) {
-      setDayOffset(0);
-    }
-  }, [isForeground]);
+  const showToday = useCallback(() => setDayOffset(0), []);
+  useResetOnReentry(showToday);
 
   if (!config) {
     return null;
@@ -61,7 +57,7 @@ export function TimesScreen(): ReactElement | null {
           <Button
             variant="plain"
             label={t('common.today')}
-            onPress={() => setDayOffset(0)}
+            onPress={showToday}
           />
         )
       }
