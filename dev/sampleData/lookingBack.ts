@@ -3,7 +3,7 @@ import type { IsoDate } from '../../src/time/isoDate';
 import { HOUR_MS, MINUTE_MS } from '../../src/time/units';
 import { createSampleEntry } from './journal';
 
-type SampleDraw = [
+export type SampleDraw = [
   moodId: string,
   textId: string,
   trigger?: MoodDraw['trigger'],

@@ -14,7 +14,7 @@ import {
   startWithJournal,
   typeDraft,
 } from '../support/journal';
-import { createMemoryStorage } from '../support/memoryStorage';
+import { createMemoryStorage } from '../../dev/node/memoryStorage';
 import { startTestApp } from '../support/testApp';
 
 const PREMIUM = { billing: { status: 'active' } };

@@ -11,7 +11,7 @@ import {
   loadUserData,
   startWithFiles,
 } from '../support/backup';
-import { createMemoryStorage } from '../support/memoryStorage';
+import { createMemoryStorage } from '../../dev/node/memoryStorage';
 
 const ENTRY_IDS = ['a', 'b', 'c', 'd', 'e', 'f', 'g', 'h'];
 const FIRST_EDIT_AT = Date.parse('2027-02-01T00:00:00Z');

@@ -6,7 +6,7 @@ import { applyImport, prepareImport } from '../../src/backup/importData';
 import { loadTable } from '../../src/storage/load';
 import { selectRows } from '../../src/storage/selectors';
 import { ALL_TABLES } from '../../src/store/tables';
-import { createMemoryStorage } from './memoryStorage';
+import { createMemoryStorage } from '../../dev/node/memoryStorage';
 import { startTestApp } from './testApp';
 
 function readFixture(fileName) {

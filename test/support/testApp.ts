@@ -1,15 +1,10 @@
 import { createControlRegistry } from '../../dev/controls';
 import { nodeDataFiles } from '../../dev/node/dataFiles';
+import { nodeDeviceService } from '../../dev/node/deviceService';
+import { createMemoryStorage } from '../../dev/node/memoryStorage';
 import { getControlStates, storeScenarioData } from '../../dev/scenario';
 import { createStandInServices } from '../../dev/standIns/services';
 import { createRuntime } from '../../src/runtime';
-import { createMemoryStorage } from './memoryStorage';
-
-const nodeDevice = {
-  getInfo: () => ({ appState: 'active', appVersion: '1.0.0', fontScale: 1 }),
-  subscribe: () => () => {},
-  waitForFirstScreen: async () => {},
-};
 
 const runningRuntimes = new Set();
 
@@ -62,7 +57,7 @@ export async function startTestApp(
   const runtime = createRuntime({
     ...createStandInServices(controls, {
       dataFiles: nodeDataFiles,
-      device: nodeDevice,
+      device: nodeDeviceService,
       storage,
     }),
     ...serviceOverrides,
