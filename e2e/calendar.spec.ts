@@ -211,3 +211,16 @@ test('C17: a calendar chosen in Settings survives a change of method', async ({
 
   await expect(app.getText('30 Sha’ban 1447')).toBeVisible();
 });
+
+test('an alert tapped in the foreground returns to today', async ({
+  app,
+  page,
+}) => {
+  await app.open('calendar', { now: '2027-03-05T18:06+03:00' });
+  await app.getButton('Next month').click();
+  await app.openTab('Today');
+
+  await app.setControl('notifier', { tappedPath: 'calendar' });
+
+  await expect(getSelectedDay(page)).toHaveAccessibleName(/Today, 26 Ramadan/);
+});

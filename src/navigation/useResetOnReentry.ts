@@ -1,11 +1,12 @@
 import { useEffect } from 'react';
-import { Linking } from 'react-native';
+import { DeviceEventEmitter, Linking } from 'react-native';
 import { selectIsForeground } from '../state/deviceSlice';
 import { useAppSelector } from '../state/hooks';
+import { ALERT_TAPPED_EVENT } from './useAlertTapNavigation';
 
 /**
- * Calls `reset` when the app leaves the foreground or receives a link. Alerts and
- * widgets carry no date, so the screen that they open must show today.
+ * Calls `reset` when the app leaves the foreground, and on each link or alert tap.
+ * Those carry no date, so the screen that they open must show today.
  */
 export function useResetOnReentry(reset: () => void): void {
   const isForeground = useAppSelector(selectIsForeground);
@@ -17,7 +18,10 @@ export function useResetOnReentry(reset: () => void): void {
   }, [isForeground, reset]);
 
   useEffect(() => {
-    const subscription = Linking.addEventListener('url', reset);
-    return () => subscription.remove();
+    const subscriptions = [
+      Linking.addEventListener('url', reset),
+      DeviceEventEmitter.addListener(ALERT_TAPPED_EVENT, reset),
+    ];
+    return () => subscriptions.forEach(subscription => subscription.remove());
   }, [reset]);
 }
