@@ -190,3 +190,16 @@ test.describe('Prayer settings', () => {
     await expect(app.getText('18:06')).toBeVisible();
   });
 });
+
+test('the month table opens another month at its first day and this month at today', async ({
+  app,
+  page,
+}) => {
+  await app.open('times/month', { now: '2027-01-28T10:00:00+03:00' });
+  await app.getButton('Next month').click();
+  await expect(
+    page.getByRole('group', { name: 'February 1,' }),
+  ).toBeInViewport();
+  await app.getButton('Previous month').click();
+  await expect(page.getByRole('group', { name: /^Today,/ })).toBeInViewport();
+});

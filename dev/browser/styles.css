@@ -50,3 +50,12 @@ body,
   border-radius: 24px;
   background: #faf7f2;
 }
+
+/*
+ * On a phone a covered screen keeps its layout. React Navigation's web stack sets
+ * display: none, which makes its lists and tab bar measure zero and render again.
+ */
+#root [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  content-visibility: hidden;
+}

@@ -12,6 +12,7 @@ export const RAMADAN_MORNING = '2027-02-15T10:00:00+03:00';
 interface Fiber {
   type: unknown;
   flags: number;
+  memoizedProps: { direction?: string } | null;
   child: Fiber | null;
   sibling: Fiber | null;
   alternate: Fiber | null;
@@ -27,8 +28,10 @@ declare global {
 export function installRenderCounter(): void {
   function countRenders(fiber: Fiber): number {
     const isComponent = fiber.type !== null && typeof fiber.type !== 'string';
+    // react-native-web wraps each Text in a provider of direction that no phone has.
+    const isBrowserOnly = fiber.memoizedProps?.direction === 'auto';
     // The lowest bit is React's PerformedWork flag.
-    let count = isComponent ? fiber.flags % 2 : 0;
+    let count = isComponent && !isBrowserOnly ? fiber.flags % 2 : 0;
     if (fiber.child !== fiber.alternate?.child) {
       for (let child = fiber.child; child; child = child.sibling) {
         count += countRenders(child);

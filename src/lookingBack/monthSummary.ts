@@ -5,8 +5,7 @@ import { moodDraws, type MoodDraw } from '../moods/tables';
 import type { DailyCompletions } from '../programs/completions';
 import { programCompletionsTable } from '../programs/tables';
 import type { AppThunk, RootState } from '../state/types';
-import { loadRows } from '../storage/load';
-import { selectRows } from '../storage/selectors';
+import { createMonthRowsSelector, loadMonthRows } from '../storage/monthRows';
 import { listDatesOfMonth, type IsoDate, type IsoMonth } from '../time/isoDate';
 
 export interface DaySummary {
@@ -39,17 +38,19 @@ function listMoodIds(draws: MoodDraw[], entries: JournalEntry[]): string[] {
   return [...new Set(moodEvents.flatMap(event => event.moodId ?? []))];
 }
 
+const selectMonthEntries = createSelector(
+  [selectEntries, (_: RootState, month: IsoMonth) => month],
+  (entries, month) => entries.filter(entry => entry.date.startsWith(month)),
+);
+
 export const selectMonthSummary = createSelector(
   [
-    selectEntries,
-    (state: RootState) => selectRows(state, moodDraws),
-    (state: RootState) => selectRows(state, programCompletionsTable),
+    selectMonthEntries,
+    createMonthRowsSelector(moodDraws),
+    createMonthRowsSelector(programCompletionsTable),
     (_: RootState, month: IsoMonth) => month,
   ],
-  (allEntries, drawsByDate, completionsByDate, month): MonthSummary => {
-    const monthEntries = allEntries.filter(entry =>
-      entry.date.startsWith(month),
-    );
+  (monthEntries, drawsByDate, completionsByDate, month): MonthSummary => {
     const summary: MonthSummary = {};
     for (const date of listDatesOfMonth(month)) {
       const draws = drawsByDate[date]?.draws ?? [];
@@ -87,10 +88,9 @@ export function countDaysByMood(summary: MonthSummary): MoodDayCount[] {
 /** Loads the draws and program days of `month`. Resolves to false if that fails. */
 export function loadMonth(month: IsoMonth): AppThunk<Promise<boolean>> {
   return async dispatch => {
-    const dates = listDatesOfMonth(month);
     const results = await Promise.all([
-      dispatch(loadRows(moodDraws, dates)),
-      dispatch(loadRows(programCompletionsTable, dates)),
+      dispatch(loadMonthRows(moodDraws, month)),
+      dispatch(loadMonthRows(programCompletionsTable, month)),
     ]);
     return results.every(Boolean);
   };

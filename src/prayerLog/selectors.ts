@@ -1,4 +1,5 @@
 import type { RootState } from '../state/types';
+import { createMonthRowsSelector } from '../storage/monthRows';
 import { selectRows } from '../storage/selectors';
 import type { IsoDate } from '../time/isoDate';
 import { prayerLogTable, type DailyPrayer, type PrayerLogDay } from './tables';
@@ -8,6 +9,8 @@ export function selectPrayerLogDays(
 ): Partial<Record<IsoDate, PrayerLogDay>> {
   return selectRows(state, prayerLogTable);
 }
+
+export const selectPrayerLogMonth = createMonthRowsSelector(prayerLogTable);
 
 export function selectIsPrayerChecked(
   state: RootState,

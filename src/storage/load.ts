@@ -1,6 +1,6 @@
 import type { AppThunk } from '../state/types';
 import { readSlots, readTable } from './readRows';
-import { selectTableStatus } from './selectors';
+import { selectRows, selectTableStatus } from './selectors';
 import { rowsReceived, tableLoaded, tableLoadFailed } from './storageSlice';
 import { indexRowsById, type Table } from './table';
 import { withDatabase } from './withDatabase';
@@ -44,24 +44,28 @@ export function loadTable(table: Table): AppThunk<Promise<boolean>> {
   };
 }
 
-/** Loads only the rows with `ids`. Resolves to false if that fails. */
+/** Loads the rows with `ids`, unless they are loaded. Resolves to false if that fails. */
 export function loadRows(
   table: Table,
   ids: string[],
 ): AppThunk<Promise<boolean>> {
-  return async (dispatch, _, context) => {
+  return async (dispatch, getState, context) => {
     try {
       await withDatabase(context, table, async database => {
-        const slots = await readSlots(database, table, ids);
+        const loadedRows = selectRows(getState(), table);
+        const missingIds = ids.filter(id => loadedRows[id] === undefined);
+        const slots = await readSlots(database, table, missingIds);
         const rows = slots
           .map(slot => slot.row)
           .filter(row => row !== undefined);
-        dispatch(
-          rowsReceived({
-            tableName: table.name,
-            rows: indexRowsById(table, rows),
-          }),
-        );
+        if (rows.length > 0) {
+          dispatch(
+            rowsReceived({
+              tableName: table.name,
+              rows: indexRowsById(table, rows),
+            }),
+          );
+        }
       });
       return true;
     } catch {

@@ -1,3 +1,4 @@
+import { padTwoDigits } from '../text/padTwoDigits';
 import type { IsoDate } from './isoDate';
 import { getZonedMinuteOfDay } from './timeZone';
 import { SECOND_MS, type Instant } from './units';
@@ -28,10 +29,6 @@ const DATE_STYLES = {
 export type DateStyle = keyof typeof DATE_STYLES;
 
 const dateFormatters = new Map<string, Intl.DateTimeFormat>();
-
-function padTwoDigits(value: number): string {
-  return String(value).padStart(2, '0');
-}
 
 export function formatDate(
   date: IsoDate,

@@ -1,3 +1,4 @@
+import { padTwoDigits } from '../text/padTwoDigits';
 import { DAY_MS } from './units';
 
 /** A Gregorian calendar date as `YYYY-MM-DD`. It has no time zone. */
@@ -12,7 +13,10 @@ export function toEpochDay(date: IsoDate): number {
 }
 
 export function fromEpochDay(epochDay: number): IsoDate {
-  return new Date(epochDay * DAY_MS).toISOString().slice(0, 10);
+  // Several times faster than toISOString, and called for every stored date.
+  const date = new Date(epochDay * DAY_MS);
+  const year = String(date.getUTCFullYear()).padStart(4, '0');
+  return `${year}-${padTwoDigits(date.getUTCMonth() + 1)}-${padTwoDigits(date.getUTCDate())}`;
 }
 
 export function isIsoDate(text: string): boolean {
@@ -30,7 +34,10 @@ export function countDaysBetween(start: IsoDate, end: IsoDate): number {
 }
 
 export function listDates(start: IsoDate, dayCount: number): IsoDate[] {
-  return Array.from({ length: dayCount }, (_, index) => addDays(start, index));
+  const startDay = toEpochDay(start);
+  return Array.from({ length: dayCount }, (_, index) =>
+    fromEpochDay(startDay + index),
+  );
 }
 
 /** Returns 0 for Sunday through 6 for Saturday. */

@@ -102,8 +102,9 @@ export function getZonedMinuteOfDay(
   instant: Instant,
   timeZone: string,
 ): number {
-  const wallTime = new Date(instant + getUtcOffsetMs(instant, timeZone));
-  return wallTime.getUTCHours() * 60 + wallTime.getUTCMinutes();
+  const wallTime = instant + getUtcOffsetMs(instant, timeZone);
+  const midnight = Math.floor(wallTime / DAY_MS) * DAY_MS;
+  return Math.floor((wallTime - midnight) / MINUTE_MS);
 }
 
 /**

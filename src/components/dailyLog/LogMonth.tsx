@@ -10,14 +10,13 @@ import { StyleSheet, View } from 'react-native';
 import { selectCityDate } from '../../prayer/selectors';
 import { selectFormatLocale } from '../../settings/selectors';
 import { useAppDispatch, useAppSelector } from '../../state/hooks';
-import { loadRows } from '../../storage/load';
+import { loadMonthRows } from '../../storage/monthRows';
 import type { Table } from '../../storage/table';
 import { SPACING } from '../../theme/tokens';
 import { formatDate } from '../../time/format';
 import {
   addMonths,
   getFirstDateOfMonth,
-  listDatesOfMonth,
   toIsoMonth,
   type IsoMonth,
 } from '../../time/isoDate';
@@ -32,7 +31,7 @@ type GridProps = Omit<
 >;
 
 interface LogMonthProps extends GridProps {
-  /** Keyed by date. Only the rows of `month` are loaded. */
+  /** Keyed by date, and loaded month by month. */
   table: Table;
   loadFailedMessage: string;
   onChangeMonth: (month: IsoMonth) => void;
@@ -54,7 +53,7 @@ export function LogMonth({
   const hasNextMonth = month < toIsoMonth(today);
 
   const loadMonth = useCallback(async () => {
-    const isLoaded = await dispatch(loadRows(table, listDatesOfMonth(month)));
+    const isLoaded = await dispatch(loadMonthRows(table, month));
     setHasLoadFailed(!isLoaded);
   }, [dispatch, table, month]);
 

@@ -11,6 +11,9 @@ import { useBottomInset } from '../ui/Screen';
 import { TextRow } from './TextRow';
 import { useLibraryText } from './useLibraryText';
 
+/** Points rendered beyond the viewport. A search replaces every rendered row on each keystroke. */
+const DRAW_DISTANCE = 100;
+
 interface TextListProps {
   textIds: string[];
   renderTrailing?: (textId: string) => ReactNode;
@@ -50,6 +53,7 @@ export function TextList({
     <FlashList
       ref={listRef}
       data={textIds}
+      drawDistance={DRAW_DISTANCE}
       CellRendererComponent={ListCell}
       keyExtractor={textId => textId}
       keyboardShouldPersistTaps="handled"

@@ -40,10 +40,11 @@ export function CitySearchResults({
       />
     );
   }
+  // Keys are positions, so that a keystroke updates the rows instead of remounting them.
   return (
     <Group footer={t('places.search.credit')}>
-      {search.cities.map(city => (
-        <CityRow key={city.id} city={city} onPress={() => onSelect(city)} />
+      {search.cities.map((city, index) => (
+        <CityRow key={index} city={city} onPress={() => onSelect(city)} />
       ))}
     </Group>
   );

@@ -1,12 +1,13 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useReducer, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Text as NativeText } from 'react-native';
 import { selectIsForeground } from '../../state/deviceSlice';
 import { useAppSelector, useServices } from '../../state/hooks';
 import { formatCountdown } from '../../time/format';
 import { startSecondTicker } from '../../time/startSecondTicker';
 import { MINUTE_MS, type Instant } from '../../time/units';
-import { Text, type TextProps } from '../ui/Text';
+import { useNativeTextProps, type TextProps } from '../ui/Text';
 
 interface CountdownProps extends Omit<TextProps, 'children'> {
   target: Instant;
@@ -33,18 +34,17 @@ export function Countdown({
 
   const remainingMs = Math.max(0, target - clock.now());
   const remainingMinutes = Math.ceil(remainingMs / MINUTE_MS);
+  const nativeProps = useNativeTextProps({
+    role: 'timer',
+    // The spoken name omits seconds, so that a screen reader does not repeat it.
+    'aria-label': t('common.duration', {
+      hours: Math.floor(remainingMinutes / 60),
+      minutes: remainingMinutes % 60,
+    }),
+    tabular: true,
+    ...textProps,
+  });
   return (
-    <Text
-      role="timer"
-      // The spoken name omits seconds, so that a screen reader does not repeat it.
-      aria-label={t('common.duration', {
-        hours: Math.floor(remainingMinutes / 60),
-        minutes: remainingMinutes % 60,
-      })}
-      tabular
-      {...textProps}
-    >
-      {formatCountdown(remainingMs)}
-    </Text>
+    <NativeText {...nativeProps}>{formatCountdown(remainingMs)}</NativeText>
   );
 }

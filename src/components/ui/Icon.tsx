@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import type { ColorName } from '../../theme/colors';
@@ -14,7 +14,7 @@ interface IconStyleProps {
 }
 
 /** Draws a 24 × 24 `path` as a decorative line icon. */
-export function LineIcon({
+export const LineIcon = memo(function LineIconContent({
   path,
   size = 22,
   color = 'text',
@@ -37,7 +37,7 @@ export function LineIcon({
       </Svg>
     </View>
   );
-}
+});
 
 export function Icon({
   name,

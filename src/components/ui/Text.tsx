@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import { weakMapMemoize } from '@reduxjs/toolkit';
+import { memo, type ReactElement } from 'react';
 import {
   Text as NativeText,
   StyleSheet,
@@ -21,35 +22,56 @@ export interface TextProps extends NativeTextProps {
   maxScale?: number;
 }
 
-export function Text({
+/** Memoized, so that equal texts share one style object and the renderer need not compare it. */
+const getTextStyle = weakMapMemoize(
+  (
+    variant: TextVariant,
+    scale: number,
+    color: string,
+    weight: TextProps['weight'],
+    align: TextProps['align'],
+  ): TextStyle => {
+    const metrics = TYPOGRAPHY[variant];
+    return StyleSheet.create({
+      text: {
+        color,
+        fontSize: metrics.fontSize * scale,
+        lineHeight: metrics.lineHeight * scale,
+        fontWeight: weight ?? metrics.fontWeight,
+        textAlign: align,
+      },
+    }).text;
+  },
+);
+
+/** Converts the props of `Text` to those of React Native's. */
+export function useNativeTextProps({
   variant = 'body',
   color = 'text',
   weight,
   align,
   tabular = false,
-  maxScale,
+  maxScale = TYPOGRAPHY[variant].maxScale,
   style,
   ...nativeProps
-}: TextProps): ReactElement {
+}: TextProps): NativeTextProps {
   const colors = useColors();
-  const metrics = TYPOGRAPHY[variant];
-  const scale = Math.min(useFontScale(), maxScale ?? metrics.maxScale);
-  const textStyle: TextStyle = {
-    color: colors[color],
-    fontSize: metrics.fontSize * scale,
-    lineHeight: metrics.lineHeight * scale,
-    fontWeight: weight ?? metrics.fontWeight,
-    textAlign: align,
+  const scale = Math.min(useFontScale(), maxScale);
+  return {
+    // The system's scale is applied here, so text and layout use one number.
+    allowFontScaling: false,
+    style: [
+      getTextStyle(variant, scale, colors[color], weight, align),
+      tabular && styles.tabular,
+      style,
+    ],
+    ...nativeProps,
   };
-  return (
-    <NativeText
-      // The system's scale is applied above, so text and layout use one number.
-      allowFontScaling={false}
-      style={[textStyle, tabular && styles.tabular, style]}
-      {...nativeProps}
-    />
-  );
 }
+
+export const Text = memo(function TextContent(props: TextProps): ReactElement {
+  return <NativeText {...useNativeTextProps(props)} />;
+});
 
 const styles = StyleSheet.create({
   tabular: { fontVariant: ['tabular-nums'] },

@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement } from 'react';
+import { memo, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { listEventsInRange, type EventOccurrence } from '../../calendar/events';
@@ -31,7 +31,7 @@ interface CalendarMonthProps {
 }
 
 /** The month of `selectedDate`, with its Hijri days and events. */
-export function CalendarMonth({
+export const CalendarMonth = memo(function CalendarMonthContent({
   today,
   selectedDate,
   onSelectDate,
@@ -102,7 +102,7 @@ export function CalendarMonth({
       </SwipeArea>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   month: { gap: SPACING.md },

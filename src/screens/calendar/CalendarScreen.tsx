@@ -10,6 +10,7 @@ import type { ScrollView } from 'react-native';
 import { AdBanner } from '../../components/premium/AdBanner';
 import { useDateSelection } from '../../components/time/useDateSelection';
 import { Button } from '../../components/ui/Button';
+import { Deferred } from '../../components/ui/Deferred';
 import { Screen } from '../../components/ui/Screen';
 import { useReducedMotion } from '../../components/ui/useReducedMotion';
 import type { TabScreenProps } from '../../navigation/routes';
@@ -77,10 +78,12 @@ export function CalendarScreen({
         selectedDate={selectedDate}
         onSelectDate={selectDate}
       />
-      <DayDetails date={detailsDate} isToday={detailsDate === today} />
-      <UpcomingEvents today={today} onSelectDate={handleJumpToDate} />
-      <SourceNote />
-      <AdBanner />
+      <Deferred>
+        <DayDetails date={detailsDate} isToday={detailsDate === today} />
+        <UpcomingEvents today={today} onSelectDate={handleJumpToDate} />
+        <SourceNote />
+        <AdBanner />
+      </Deferred>
     </Screen>
   );
 }

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AlertNotice } from '../../components/alerts/AlertNotice';
 import { SuhoorAlertRow } from '../../components/alerts/SuhoorAlertRow';
+import { Deferred } from '../../components/ui/Deferred';
 import { Group } from '../../components/ui/Group';
 import { Row } from '../../components/ui/Row';
 import { Screen } from '../../components/ui/Screen';
@@ -37,8 +38,10 @@ export function FastingScreen({
         <SuhoorAlertRow />
       </Group>
       <AlertNotice />
-      <FastingMonth />
-      <MakeUpGroup />
+      <Deferred>
+        <FastingMonth />
+        <MakeUpGroup />
+      </Deferred>
     </Screen>
   );
 }

@@ -1,4 +1,5 @@
 import {
+  memo,
   useEffect,
   useRef,
   useState,
@@ -30,7 +31,7 @@ interface EntryFieldsProps {
   onChange: (changes: DraftChanges) => void;
 }
 
-export function EntryFields({
+export const EntryFields = memo(function EntryFieldsContent({
   draft,
   scrollRef,
   onChange,
@@ -101,7 +102,7 @@ export function EntryFields({
       </View>
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   heading: { gap: SPACING.md },

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Pager } from '../../components/time/Pager';
 import { SwipeArea } from '../../components/time/SwipeArea';
 import { useDateSelection } from '../../components/time/useDateSelection';
+import { Deferred } from '../../components/ui/Deferred';
 import { Notice } from '../../components/ui/Notice';
 import { loadMonth, selectMonthSummary } from '../../lookingBack/monthSummary';
 import { selectFormatLocale } from '../../settings/selectors';
@@ -14,22 +15,24 @@ import { DayDetails } from './DayDetails';
 import { MoodGrid } from './MoodGrid';
 import { MoodLegend } from './MoodLegend';
 
-export function MonthView(): ReactElement {
+export function MonthView(): ReactElement | null {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const locale = useAppSelector(selectFormatLocale);
   const today = useAppSelector(selectDeviceDate);
   const [selectedDate, setSelectedDate] = useDateSelection(today);
   const [hasLoadFailed, setHasLoadFailed] = useState(false);
+  const [isFirstLoadPending, setIsFirstLoadPending] = useState(true);
   const month = toIsoMonth(selectedDate);
   const currentMonth = toIsoMonth(today);
   const summary = useAppSelector(state => selectMonthSummary(state, month));
 
   useEffect(() => {
     if (!hasLoadFailed) {
-      dispatch(loadMonth(month)).then(succeeded =>
-        setHasLoadFailed(!succeeded),
-      );
+      dispatch(loadMonth(month)).then(succeeded => {
+        setHasLoadFailed(!succeeded);
+        setIsFirstLoadPending(false);
+      });
     }
   }, [dispatch, month, hasLoadFailed]);
 
@@ -43,6 +46,10 @@ export function MonthView(): ReactElement {
     }
   }
 
+  // Otherwise the grid would render again as each table arrives.
+  if (isFirstLoadPending) {
+    return null;
+  }
   return (
     <>
       <Pager
@@ -72,7 +79,9 @@ export function MonthView(): ReactElement {
         />
       </SwipeArea>
       <MoodLegend summary={summary} />
-      <DayDetails date={selectedDate} day={summary[selectedDate]} />
+      <Deferred>
+        <DayDetails date={selectedDate} day={summary[selectedDate]} />
+      </Deferred>
     </>
   );
 }

@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
@@ -14,9 +14,16 @@ import { useAppSelector } from '../../state/hooks';
 import { GUTTER, SPACING } from '../../theme/tokens';
 import { GridHeader, GridRow, MIN_GRID_WIDTH } from './Grid';
 import { StackedRow } from './StackedRow';
-import { createTimetableRows, formatLegend } from './timetableRow';
+import {
+  createTimetableRows,
+  formatLegend,
+  type TimetableRow,
+} from './timetableRow';
 
 const VISIBLE_ROWS_BEFORE_TODAY = 3;
+
+/** Points rendered beyond the viewport. The default would mount the whole month at once. */
+const DRAW_DISTANCE = 100;
 
 interface TimetableProps {
   /** Fixed above a grid; scrolls with stacked rows, which need the height. */
@@ -37,6 +44,23 @@ export function Timetable({
   const { width } = useSafeAreaFrame();
   const isLargeText = useIsLargeText();
   const rows = createTimetableRows(t, days, today, config, locale);
+  const gridRef = useRef<FlashListRef<TimetableRow>>(null);
+  const firstDate = days[0].date;
+  const scrolledDate = useRef(firstDate);
+  const todayIndex = rows.findIndex(row => row.isToday);
+  const firstVisibleIndex = Math.max(0, todayIndex - VISIBLE_ROWS_BEFORE_TODAY);
+
+  // initialScrollIndex applies only to the first range of dates.
+  useEffect(() => {
+    if (scrolledDate.current !== firstDate) {
+      scrolledDate.current = firstDate;
+      gridRef.current?.scrollToIndex({
+        index: firstVisibleIndex,
+        animated: false,
+      });
+    }
+  }, [firstDate, firstVisibleIndex]);
+
   const legend = (
     <Text
       variant="footnote"
@@ -62,18 +86,17 @@ export function Timetable({
     );
   }
 
-  const todayIndex = rows.findIndex(row => row.isToday);
   return (
     <>
       {controls}
       <GridHeader method={config.method} />
       <Divider />
       <FlashList
-        // Remounting applies initialScrollIndex to each new range of dates.
-        key={days[0].date}
+        ref={gridRef}
         tabIndex={0}
         data={rows}
-        initialScrollIndex={Math.max(0, todayIndex - VISIBLE_ROWS_BEFORE_TODAY)}
+        drawDistance={DRAW_DISTANCE}
+        initialScrollIndex={firstVisibleIndex}
         renderItem={({ item }) => <GridRow row={item} />}
         ItemSeparatorComponent={Divider}
       />

@@ -1,3 +1,4 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import type { TFunction } from 'i18next';
 import { formatHijriDate } from '../../calendar/format';
 import { toHijri } from '../../calendar/hijri';
@@ -55,18 +56,17 @@ export interface TimetableRow {
   times: TimetableTime[];
 }
 
-function getTimeLabel(
-  t: TFunction,
-  name: TimetableTime['name'],
-  method: Method,
-): string {
-  if (name === 'imsak') {
-    return t('prayer.imsak');
-  }
-  const label = getPrayerLabel(t, name, method);
-  const fastingLabel = getFastingLabel(t, name, method);
-  return fastingLabel ? `${label} (${fastingLabel})` : label;
-}
+/** Memoized, since every cell of a column has the same label. */
+const getTimeLabel = weakMapMemoize(
+  (t: TFunction, name: TimetableTime['name'], method: Method): string => {
+    if (name === 'imsak') {
+      return t('prayer.imsak');
+    }
+    const label = getPrayerLabel(t, name, method);
+    const fastingLabel = getFastingLabel(t, name, method);
+    return fastingLabel ? `${label} (${fastingLabel})` : label;
+  },
+);
 
 function createTimetableTime(
   t: TFunction,

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDateSelection } from '../../components/time/useDateSelection';
+import { Deferred } from '../../components/ui/Deferred';
 import { Screen } from '../../components/ui/Screen';
 import { selectCurrentPrayerDate } from '../../prayer/selectors';
 import { useAppSelector } from '../../state/hooks';
@@ -14,7 +15,9 @@ export function PrayerLogScreen(): ReactElement {
   return (
     <Screen title={t('prayer.links.prayerLog')}>
       <PrayerMonth selectedDate={date} onSelectDate={selectDate} />
-      <DayChecks date={date} />
+      <Deferred>
+        <DayChecks date={date} />
+      </Deferred>
     </Screen>
   );
 }

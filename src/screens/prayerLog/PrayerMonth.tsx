@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LogMonth } from '../../components/dailyLog/LogMonth';
 import { selectCurrentPrayerDate } from '../../prayer/selectors';
-import { selectPrayerLogDays } from '../../prayerLog/selectors';
+import { selectPrayerLogMonth } from '../../prayerLog/selectors';
 import { prayerLogTable } from '../../prayerLog/tables';
 import { useAppSelector } from '../../state/hooks';
 import {
@@ -24,7 +24,10 @@ export function PrayerMonth({
 }: PrayerMonthProps): ReactElement {
   const { t } = useTranslation();
   const currentDate = useAppSelector(selectCurrentPrayerDate);
-  const days = useAppSelector(selectPrayerLogDays);
+  const selectedMonth = toIsoMonth(selectedDate);
+  const days = useAppSelector(state =>
+    selectPrayerLogMonth(state, selectedMonth),
+  );
 
   function getDayLabel(date: IsoDate): string {
     const day = days[date];
@@ -49,7 +52,7 @@ export function PrayerMonth({
   return (
     <LogMonth
       table={prayerLogTable}
-      month={toIsoMonth(selectedDate)}
+      month={selectedMonth}
       selectedDate={selectedDate}
       loadFailedMessage={t('prayerLog.loadFailed')}
       onChangeMonth={selectMonth}

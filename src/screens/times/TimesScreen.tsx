@@ -7,6 +7,7 @@ import { EstimateNotice } from '../../components/prayer/EstimateNotice';
 import { Pager } from '../../components/time/Pager';
 import { SwipeArea } from '../../components/time/SwipeArea';
 import { Button } from '../../components/ui/Button';
+import { Deferred } from '../../components/ui/Deferred';
 import { Group } from '../../components/ui/Group';
 import { Screen } from '../../components/ui/Screen';
 import { useResetOnReentry } from '../../navigation/useResetOnReentry';
@@ -84,7 +85,9 @@ export function TimesScreen(): ReactElement | null {
       </View>
       <EstimateNotice day={day} />
       <AlertHints />
-      <TimesLinks date={day.date} />
+      <Deferred>
+        <TimesLinks date={day.date} />
+      </Deferred>
     </Screen>
   );
 }
