@@ -1,7 +1,12 @@
 import type { AppThunk } from '../state/types';
 import { readSlots, readTable } from './readRows';
 import { selectRows, selectTableStatus } from './selectors';
-import { rowsReceived, tableLoaded, tableLoadFailed } from './storageSlice';
+import {
+  rowsReceived,
+  tableLoaded,
+  tableLoadFailed,
+  tableLoadProgressed,
+} from './storageSlice';
 import { indexRowsById, type Table } from './table';
 import { withDatabase } from './withDatabase';
 
@@ -32,6 +37,10 @@ export function loadTable(table: Table): AppThunk<Promise<boolean>> {
             database,
             table,
             await database.getAllKeys(),
+            fraction =>
+              dispatch(
+                tableLoadProgressed({ tableName: table.name, fraction }),
+              ),
           );
           dispatch(tableLoaded({ tableName: table.name, ...contents }));
         }

@@ -45,14 +45,19 @@ export function filterTableKeys(table: Table, keys: string[]): string[] {
   return keys.filter(key => key.startsWith(`${table.name}/`));
 }
 
-/** Reads the rows of `table` among `allKeys`, the keys of its database. */
+/** Reads the rows of `table` among `allKeys`, the keys of its database. Calls `onProgress` between batches. */
 export async function readTable<Row>(
   database: KeyValueDatabase,
   table: Table<Row>,
   allKeys: string[],
+  onProgress?: (fraction: number) => void,
 ): Promise<TableContents<Row>> {
   const contents: TableContents<Row> = { rows: {}, unreadableValues: [] };
-  for (const keys of splitIntoBatches(filterTableKeys(table, allKeys))) {
+  const batches = splitIntoBatches(filterTableKeys(table, allKeys));
+  for (const [batchIndex, keys] of batches.entries()) {
+    if (batchIndex > 0) {
+      onProgress?.(batchIndex / batches.length);
+    }
     const rawValues = await readAvailableValues(database, keys);
     for (const key of keys) {
       const rawValue = rawValues[key] ?? null;

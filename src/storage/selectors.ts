@@ -17,6 +17,13 @@ export function selectTableStatus(state: RootState, table: Table): TableStatus {
   return selectTableState(state, table).status;
 }
 
+export function selectLoadProgress(
+  state: RootState,
+  table: Table,
+): number | undefined {
+  return selectTableState(state, table).loadProgress;
+}
+
 /** Rows by id. For an on-demand table, only those loaded or written so far. */
 export function selectRows<Row>(
   state: RootState,

@@ -5,6 +5,8 @@ export type TableStatus = 'unloaded' | 'loaded' | 'failed';
 
 export interface TableState extends TableContents<unknown> {
   status: TableStatus;
+  /** From 0 to 1. Set only while a table of several batches loads. */
+  loadProgress?: number;
 }
 
 /** A mirror of what is stored. It changes only after a read or write succeeded. */
@@ -41,6 +43,10 @@ export const storageSlice = createSlice({
       const { tableName, ...contents } = payload;
       state.tables[tableName] = { status: 'loaded', ...contents };
     },
+    tableLoadProgressed(state, { payload }: TableAction<{ fraction: number }>) {
+      getOrCreateTable(state, payload.tableName).loadProgress =
+        payload.fraction;
+    },
     tableLoadFailed(state, { payload }: TableAction) {
       getOrCreateTable(state, payload.tableName).status = 'failed';
     },
@@ -64,6 +70,7 @@ export const storageSlice = createSlice({
 
 export const {
   tableLoaded,
+  tableLoadProgressed,
   tableLoadFailed,
   rowsReceived,
   rowDeleted,

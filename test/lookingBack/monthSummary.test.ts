@@ -29,9 +29,11 @@ test('a day holds its moods, texts, entries and program days', async () => {
   });
 });
 
-test('the draws of other months are not loaded', async () => {
-  const { app } = await openJanuary(SAMPLE_HISTORY);
-  expect(app.select(selectRows, moodDraws)).not.toHaveProperty('2026-12-30');
+test('the draws before the previous month are not loaded', async () => {
+  const { app } = await openJanuary({
+    moodDraws: [createSampleDrawDay('2026-11-30', ['hope', 'quran-16-40'])],
+  });
+  expect(app.select(selectRows, moodDraws)).toEqual({});
 });
 
 test('Another after midnight is no mood of the new day', async () => {

@@ -5,8 +5,8 @@ import { selectIsJournalLocked, unlockJournal } from '../../journal/lock';
 import { selectIsJournalLoaded } from '../../journal/selectors';
 import { useAppDispatch, useAppSelector } from '../../state/hooks';
 import { EmptyState } from '../ui/EmptyState';
-import { LoadingState } from '../ui/LoadingState';
 import { Notice } from '../ui/Notice';
+import { JournalLoading } from './JournalLoading';
 
 interface JournalGateProps {
   /** Shows a notice instead of filling the screen, for a gate amid other content. */
@@ -35,7 +35,7 @@ export function JournalGate({
     return children;
   }
   if (!isLocked && !hasLoadFailed) {
-    return <LoadingState />;
+    return <JournalLoading />;
   }
 
   const reason = isLocked ? 'locked' : 'loadFailed';

@@ -5,13 +5,13 @@ import { exportData, type ExportResult } from '../../backup/exportData';
 import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
 import { Notice } from '../../components/ui/Notice';
+import { ProgressStatus } from '../../components/ui/ProgressStatus';
 import { Text } from '../../components/ui/Text';
 import { selectLastExportDate } from '../../journal/selectors';
 import { selectFormatLocale } from '../../settings/selectors';
 import { useAppDispatch, useAppSelector } from '../../state/hooks';
 import { ALL_TABLES } from '../../store/tables';
 import { formatDate } from '../../time/format';
-import { ProgressStatus } from './ProgressStatus';
 
 export function ExportCard(): ReactElement {
   const { t } = useTranslation();

@@ -4,11 +4,11 @@ import { prepareImport, type ImportFailure } from '../../backup/importData';
 import type { ImportPlan } from '../../backup/importPlan';
 import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
+import { ProgressStatus } from '../../components/ui/ProgressStatus';
 import { Text } from '../../components/ui/Text';
 import { useAppDispatch } from '../../state/hooks';
 import { ALL_TABLES } from '../../store/tables';
 import { ImportFailureNotice } from './ImportFailureNotice';
-import { ProgressStatus } from './ProgressStatus';
 
 interface ImportCardProps {
   onPlanReady: (plan: ImportPlan) => void;

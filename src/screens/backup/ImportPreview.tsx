@@ -11,6 +11,7 @@ import {
 import { Button } from '../../components/ui/Button';
 import { Group } from '../../components/ui/Group';
 import { Notice } from '../../components/ui/Notice';
+import { ProgressStatus } from '../../components/ui/ProgressStatus';
 import { Screen } from '../../components/ui/Screen';
 import { SwitchRow } from '../../components/ui/SwitchRow';
 import { useToast } from '../../components/ui/Toast';
@@ -19,7 +20,6 @@ import { selectIsJournalLockEnabled } from '../../journal/lock';
 import { useAppDispatch, useAppSelector } from '../../state/hooks';
 import { ImportFailureNotice } from './ImportFailureNotice';
 import { PlanSummary } from './PlanSummary';
-import { ProgressStatus } from './ProgressStatus';
 
 interface ImportPreviewProps {
   plan: ImportPlan;

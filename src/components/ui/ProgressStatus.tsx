@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { ProgressBar } from '../../components/ui/ProgressBar';
-import { Text } from '../../components/ui/Text';
+import { ProgressBar } from './ProgressBar';
+import { Text } from './Text';
 import { SPACING } from '../../theme/tokens';
 
 interface ProgressStatusProps {
@@ -29,7 +29,7 @@ export function ProgressStatus({
     >
       <ProgressBar fraction={fraction} />
       <Text variant="footnote" color="secondaryText" align="center" tabular>
-        {t('backup.progress', { label, percent })}
+        {t('common.progress', { label, percent })}
       </Text>
     </View>
   );
