@@ -161,7 +161,9 @@ test('a swipe to the left shows the next month', async ({ app, page }) => {
 test('an upcoming event opens its day', async ({ app, page }) => {
   await app.open('calendar');
   await app.getButton('Show the whole year').click();
-  await page.getByRole('button', { name: 'Eid al-Adha in 121 days' }).click();
+  await page
+    .getByRole('button', { name: /^Eid al-Adha .* in 121 days/ })
+    .click();
 
   await expect(getHeading(page, 'May 2027')).toBeInViewport();
   await expect(getHeading(page, 'Eid al-Adha')).toBeInViewport();

@@ -64,7 +64,10 @@ function getMonthStart(monthIndex: number, config: HijriConfig): number {
 }
 
 export function createHijriConfig(
-  { source, adjustmentDays }: CalendarSettings,
+  {
+    source,
+    adjustmentDays,
+  }: Pick<CalendarSettings, 'source' | 'adjustmentDays'>,
   diyanetMonths: ContentBundle['diyanetMonths'],
 ): HijriConfig {
   const overriddenMonths = source === 'diyanet' ? diyanetMonths : [];
