@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useDeferredValue, useEffect, useMemo, useState } from 'react';
 import {
   filterEntries,
   indexEntryBatch,
@@ -40,7 +40,8 @@ export function useEntrySearch(
   query: string,
   limit: number,
 ): EntrySearch {
-  const entries = useAppSelector(selectEntries);
+  // Entries change while the editor covers the list, so its result is drawn first.
+  const entries = useDeferredValue(useAppSelector(selectEntries));
   const isIndexed = useSearchIndex(entries);
   return useMemo(() => {
     const terms = parseSearchTerms(query);

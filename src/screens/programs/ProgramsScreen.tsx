@@ -1,5 +1,5 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { useRef, type ReactElement } from 'react';
+import { useDeferredValue, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ScrollView } from 'react-native';
 import { Screen } from '../../components/ui/Screen';
@@ -14,7 +14,8 @@ export function ProgramsScreen({
   navigation,
 }: TabScreenProps<'Programs'>): ReactElement {
   const { t } = useTranslation();
-  const programs = useAppSelector(selectPrograms);
+  // Progress changes while a program day covers this screen, so that day is drawn first.
+  const programs = useDeferredValue(useAppSelector(selectPrograms));
   const scrollRef = useRef<ScrollView>(null);
   useScrollToTop(scrollRef);
 

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { BackgroundArtwork } from '../../components/share/BackgroundArtwork';
+import { Deferred } from '../../components/ui/Deferred';
 import { Icon } from '../../components/ui/Icon';
 import { Touchable } from '../../components/ui/Touchable';
 import { selectLimits } from '../../premium/selectors';
@@ -57,10 +58,12 @@ export function BackgroundPicker({
             >
               <View aria-hidden style={styles.thumbnail}>
                 <View style={styles.artwork}>
-                  <BackgroundArtwork
-                    id={background.id}
-                    width={THUMBNAIL_SIZE}
-                  />
+                  <Deferred>
+                    <BackgroundArtwork
+                      id={background.id}
+                      width={THUMBNAIL_SIZE}
+                    />
+                  </Deferred>
                 </View>
                 {isLocked && (
                   <View style={styles.lock}>
