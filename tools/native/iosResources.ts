@@ -77,6 +77,14 @@ function findTargetFaults(target: TargetName): string[] {
   const entitlements = readPlist(`ios/${target}/${target}.entitlements`);
   return [
     ...findMissing(
+      listMatches(
+        readText(`ios/${target}/Info.plist`),
+        /\$\(PRODUCT_MODULE_NAME\)\.(\w+)/g,
+      ),
+      listMatches(sources, /\bclass (\w+)/g),
+      `Info.plist of ${target} names a missing class`,
+    ),
+    ...findMissing(
       fonts,
       bundledFonts,
       `Target ${target} does not bundle a font of UIAppFonts`,
