@@ -1,10 +1,11 @@
 import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, type ScrollView } from 'react-native';
+import type { ScrollView } from 'react-native';
 import { LockedText } from '../../components/library/LockedText';
 import { QuoteCard } from '../../components/library/QuoteCard';
 import { useLibraryText } from '../../components/library/useLibraryText';
 import { LastTimeCard } from '../../components/lookingBack/LastTimeCard';
+import { announceMessage } from '../../components/ui/announceMessage';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { Screen } from '../../components/ui/Screen';
 import { selectIsTextLocked } from '../../library/access';
@@ -36,7 +37,7 @@ export function MessageScreen({
   function showText(textId: string): void {
     navigation.setParams({ textId });
     scrollRef.current?.scrollTo({ y: 0, animated: false });
-    AccessibilityInfo.announceForAccessibility(t('moods.message.announcement'));
+    announceMessage(t('moods.message.announcement'));
   }
 
   if (!text) {

@@ -1,12 +1,7 @@
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  AccessibilityInfo,
-  BackHandler,
-  Platform,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { BackHandler, Platform, StyleSheet, View } from 'react-native';
+import { announceMessage } from '../../components/ui/announceMessage';
 import { IconButton } from '../../components/ui/IconButton';
 import { ProgressBar } from '../../components/ui/ProgressBar';
 import { Screen } from '../../components/ui/Screen';
@@ -42,7 +37,7 @@ export function StepLayout({
   });
 
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(progressLabel);
+    announceMessage(progressLabel);
   }, [progressLabel]);
 
   useEffect(() => {

@@ -1,13 +1,8 @@
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  AccessibilityInfo,
-  Keyboard,
-  StyleSheet,
-  View,
-  type TextInput,
-} from 'react-native';
+import { Keyboard, StyleSheet, View, type TextInput } from 'react-native';
 import * as v from 'valibot';
+import { announceMessage } from '../../components/ui/announceMessage';
 import { Button } from '../../components/ui/Button';
 import { LoadingState } from '../../components/ui/LoadingState';
 import { Notice } from '../../components/ui/Notice';
@@ -61,7 +56,7 @@ export function PurchaseForm(): ReactElement {
       showToast(message);
     } else {
       setNotice(outcome);
-      AccessibilityInfo.announceForAccessibility(message);
+      announceMessage(message);
     }
   }
 

@@ -1,6 +1,6 @@
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo } from 'react-native';
+import { announceMessage } from '../../components/ui/announceMessage';
 import { Text } from '../../components/ui/Text';
 import type { CompassStatus } from '../../qibla/watchCompass';
 
@@ -27,7 +27,7 @@ export function TurnInstruction({
 
   // The degrees are omitted: they change faster than a screen reader speaks.
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(label);
+    announceMessage(label);
   }, [label]);
 
   return (
