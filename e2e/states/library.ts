@@ -63,7 +63,7 @@ export const libraryStates = [
     path: 'favorites',
     scenario: WITH_FAVORITES,
     prepare: ({ page }) =>
-      page.getByRole('button', { name: '94:5-6' }).waitFor(),
+      page.getByRole('button', { name: '5641' }).first().waitFor(),
   },
   {
     name: 'library-search-empty',
