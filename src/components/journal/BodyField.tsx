@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { MAX_BODY_LENGTH } from '../../journal/entryText';
-import { createThemedStyles } from '../../theme/theme';
-import { RADIUS, SPACING, TYPOGRAPHY } from '../../theme/tokens';
+import { SPACING, TYPOGRAPHY } from '../../theme/tokens';
+import { FieldBox } from '../ui/FieldBox';
 import { FieldMessage } from '../ui/FieldMessage';
 import { useFontScale } from '../ui/fontScale';
 import { Input, type TextFieldProps } from '../ui/TextField';
@@ -29,21 +29,17 @@ export function BodyField({
   onFocus,
   ...inputProps
 }: BodyFieldProps): ReactElement {
-  const styles = useStyles();
   const height = useWindowDimensions().height * MIN_HEIGHT_RATIO;
   const lineHeight =
     TYPOGRAPHY.body.lineHeight *
     Math.min(useFontScale(), TYPOGRAPHY.body.maxScale);
   const [isFocused, setIsFocused] = useState(false);
   const limit = useLengthLimit(value, MAX_BODY_LENGTH, onChangeText);
-  const hasError = limit.error !== undefined;
   return (
-    <View
-      style={[
-        styles.box,
-        isFocused && styles.focused,
-        hasError && styles.invalid,
-      ]}
+    <FieldBox
+      isFocused={isFocused}
+      hasError={limit.error !== undefined}
+      style={styles.box}
     >
       <Input
         multiline
@@ -64,20 +60,14 @@ export function BodyField({
         error={limit.error}
         style={styles.message}
       />
-    </View>
+    </FieldBox>
   );
 }
 
-const useStyles = createThemedStyles(colors => ({
+const styles = StyleSheet.create({
   box: {
     flexGrow: 1,
-    borderRadius: RADIUS.control,
-    borderWidth: 1,
-    borderColor: colors.hairline,
-    backgroundColor: colors.card,
   },
-  focused: { borderColor: colors.accent },
-  invalid: { borderColor: colors.error },
   input: {
     flexGrow: 1,
     paddingHorizontal: SPACING.md,
@@ -86,4 +76,4 @@ const useStyles = createThemedStyles(colors => ({
     textAlignVertical: 'top',
   },
   message: { paddingHorizontal: SPACING.md, paddingVertical: SPACING.sm },
-}));
+});

@@ -5,7 +5,8 @@ import {
   useAppColorScheme,
   useColors,
 } from '../../theme/theme';
-import { RADIUS, SPACING, TYPOGRAPHY } from '../../theme/tokens';
+import { SPACING, TYPOGRAPHY } from '../../theme/tokens';
+import { FieldBox } from './FieldBox';
 import { FieldMessage } from './FieldMessage';
 import { useFontScale } from './fontScale';
 import { Text } from './Text';
@@ -55,7 +56,6 @@ export function TextField({
 }: TextFieldProps): ReactElement {
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
-  const hasError = error !== undefined;
   return (
     <View style={styles.field}>
       {!hideLabel && (
@@ -63,12 +63,10 @@ export function TextField({
           {label}
         </Text>
       )}
-      <View
-        style={[
-          styles.box,
-          isFocused && styles.focused,
-          hasError && styles.invalid,
-        ]}
+      <FieldBox
+        isFocused={isFocused}
+        hasError={error !== undefined}
+        style={styles.box}
       >
         {leading}
         <Input
@@ -85,7 +83,7 @@ export function TextField({
           {...inputProps}
         />
         {trailing}
-      </View>
+      </FieldBox>
       <FieldMessage hint={hint} error={error} />
     </View>
   );
@@ -99,13 +97,7 @@ const useStyles = createThemedStyles(colors => ({
     alignItems: 'center',
     gap: SPACING.sm,
     paddingLeft: SPACING.md,
-    borderRadius: RADIUS.control,
-    borderWidth: 1,
-    borderColor: colors.hairline,
-    backgroundColor: colors.card,
   },
-  focused: { borderColor: colors.accent },
-  invalid: { borderColor: colors.error },
   boxedInput: {
     flex: 1,
     minWidth: 0,

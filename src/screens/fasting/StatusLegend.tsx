@@ -1,8 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { Text } from '../../components/ui/Text';
-import { SPACING } from '../../theme/tokens';
+import { Legend, LegendItem } from '../../components/calendar/Legend';
 import { StatusMark, type MarkKind } from './StatusMark';
 
 const LEGEND_KINDS = ['fasted', 'madeUp', 'toMakeUp', 'ramadan'] as const;
@@ -15,36 +13,19 @@ export function StatusLegend({
 }): ReactElement {
   const { t } = useTranslation();
   const kinds = LEGEND_KINDS.filter(kind => visibleKinds.includes(kind));
-  if (kinds.length === 0) {
-    return (
-      <Text variant="footnote" color="secondaryText" align="center">
-        {t('ramadan.monthHint')}
-      </Text>
-    );
-  }
   return (
-    <View aria-hidden style={styles.legend}>
+    <Legend emptyMessage={t('ramadan.monthHint')}>
       {kinds.map(kind => (
-        <View key={kind} style={styles.item}>
-          <StatusMark kind={kind} />
-          <Text variant="footnote" color="secondaryText">
-            {kind === 'ramadan'
+        <LegendItem
+          key={kind}
+          mark={<StatusMark kind={kind} />}
+          label={
+            kind === 'ramadan'
               ? t('calendar.months.ramadan')
-              : t(`ramadan.status.${kind}`)}
-          </Text>
-        </View>
+              : t(`ramadan.status.${kind}`)
+          }
+        />
       ))}
-    </View>
+    </Legend>
   );
 }
-
-const styles = StyleSheet.create({
-  legend: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'center',
-    columnGap: SPACING.lg,
-    rowGap: SPACING.xs,
-  },
-  item: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
-});
