@@ -45,6 +45,39 @@ test('a day of an earlier month can be excused', async ({ app, page }) => {
   ).toBeVisible();
 });
 
+test.describe('after a failed read on Times', () => {
+  const FAILURE_MESSAGE = /prayers for this day could not be opened/;
+
+  test.beforeEach(async ({ app, page }) => {
+    await app.open('today', {
+      rows: { prayerLog: [createSampleLogDay('2027-01-15', ['fajr'])] },
+    });
+    await app.restart();
+    await app.setControl('storage', { failure: 'reads' });
+    await app.openTab('Times');
+    await page.getByText(FAILURE_MESSAGE).waitFor();
+    await app.setControl('storage', { failure: 'none' });
+  });
+
+  test('a retry shows the stored check', async ({ app, page }) => {
+    await app.getButton('Try again').click();
+
+    await expect(
+      page.getByRole('checkbox', { name: 'Fajr prayed' }),
+    ).toBeChecked();
+  });
+
+  test('the notice is removed once the month view has loaded the day', async ({
+    app,
+    page,
+  }) => {
+    await app.getButton('Prayer log').click();
+    await app.getButton('Back').click();
+
+    await expect(page.getByText(FAILURE_MESSAGE)).toHaveCount(0);
+  });
+});
+
 test('a month that failed to load shows after a retry', async ({
   app,
   page,

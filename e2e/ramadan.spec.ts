@@ -48,6 +48,31 @@ test('a fast marked on Today is still marked after a restart', async ({
   await expect(checkbox).toBeChecked();
 });
 
+test('a fast that failed to load on Today shows after a retry', async ({
+  app,
+  page,
+}) => {
+  const fastingDays = [
+    {
+      date: '2027-02-10',
+      status: 'fasted',
+      updatedAt: '2027-02-10T16:00:00.000Z',
+    },
+  ];
+  await app.open('today', { rows: { fastingDays } });
+  await app.restart();
+  await app.setControl('storage', { failure: 'reads' });
+  await app.setNow('2027-02-10T20:00+03:00');
+  await expect(page.getByText(/could not be opened/)).toBeVisible();
+
+  await app.setControl('storage', { failure: 'none' });
+  await app.getButton('Try again').click();
+
+  await expect(
+    page.getByRole('checkbox', { name: 'Fasted today' }),
+  ).toBeChecked();
+});
+
 test('a dismissed Eid greeting does not return after a restart', async ({
   app,
 }) => {

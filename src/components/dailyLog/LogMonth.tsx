@@ -1,15 +1,8 @@
-import {
-  useCallback,
-  useEffect,
-  useState,
-  type ComponentProps,
-  type ReactElement,
-} from 'react';
-import { useTranslation } from 'react-i18next';
+import { useMemo, type ComponentProps, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { selectCityDate } from '../../prayer/selectors';
 import { selectFormatLocale } from '../../settings/selectors';
-import { useAppDispatch, useAppSelector } from '../../state/hooks';
+import { useAppSelector } from '../../state/hooks';
 import { loadMonthRows } from '../../storage/monthRows';
 import type { Table } from '../../storage/table';
 import { SPACING } from '../../theme/tokens';
@@ -23,7 +16,7 @@ import {
 import { MonthGrid } from '../calendar/MonthGrid';
 import { Pager } from '../time/Pager';
 import { SwipeArea } from '../time/SwipeArea';
-import { Notice } from '../ui/Notice';
+import { LogLoader } from './LogLoader';
 
 type GridProps = Omit<
   ComponentProps<typeof MonthGrid>,
@@ -45,21 +38,10 @@ export function LogMonth({
   onChangeMonth,
   ...gridProps
 }: LogMonthProps): ReactElement {
-  const { t } = useTranslation();
-  const dispatch = useAppDispatch();
   const locale = useAppSelector(selectFormatLocale);
   const today = useAppSelector(selectCityDate);
-  const [hasLoadFailed, setHasLoadFailed] = useState(false);
   const hasNextMonth = month < toIsoMonth(today);
-
-  const loadMonth = useCallback(async () => {
-    const isLoaded = await dispatch(loadMonthRows(table, month));
-    setHasLoadFailed(!isLoaded);
-  }, [dispatch, table, month]);
-
-  useEffect(() => {
-    loadMonth();
-  }, [loadMonth]);
+  const loadThunk = useMemo(() => loadMonthRows(table, month), [table, month]);
 
   function stepMonth(direction: -1 | 1): void {
     if (direction === -1 || hasNextMonth) {
@@ -75,13 +57,7 @@ export function LogMonth({
         hasNext={hasNextMonth}
         onStep={stepMonth}
       />
-      {hasLoadFailed && (
-        <Notice
-          tone="warning"
-          message={loadFailedMessage}
-          actions={[{ label: t('common.retry'), onPress: loadMonth }]}
-        />
-      )}
+      <LogLoader loadThunk={loadThunk} failureMessage={loadFailedMessage} />
       <SwipeArea onStep={stepMonth}>
         <MonthGrid
           month={month}

@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import {
@@ -8,20 +8,13 @@ import {
 import { CheckMark } from '../../components/ui/CheckMark';
 import { Touchable } from '../../components/ui/Touchable';
 import { selectCityDate } from '../../prayer/selectors';
-import { prayerLogTable } from '../../prayerLog/tables';
-import { useAppDispatch, useAppSelector } from '../../state/hooks';
-import { loadRows } from '../../storage/load';
+import { useAppSelector } from '../../state/hooks';
 
 export function PrayerCheck(props: ScheduledPrayer): ReactElement | null {
   const { date, prayer } = props;
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
   const today = useAppSelector(selectCityDate);
   const { isChecked, isEnabled, toggleCheck } = usePrayerCheck(props);
-
-  useEffect(() => {
-    dispatch(loadRows(prayerLogTable, [date]));
-  }, [dispatch, date]);
 
   if (date > today && !isEnabled) {
     return null;

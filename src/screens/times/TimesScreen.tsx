@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { formatHijriDate } from '../../calendar/format';
 import { toHijri } from '../../calendar/hijri';
+import { LogDayLoader } from '../../components/dailyLog/LogLoader';
 import { EstimateNotice } from '../../components/prayer/EstimateNotice';
 import { Pager } from '../../components/time/Pager';
 import { SwipeArea } from '../../components/time/SwipeArea';
@@ -14,6 +15,7 @@ import { useResetOnReentry } from '../../navigation/useResetOnReentry';
 import { calculatePrayerDay } from '../../prayer/calculatePrayerDay';
 import { selectCityDate, selectPrayerConfig } from '../../prayer/selectors';
 import { PRAYER_NAMES } from '../../prayer/types';
+import { prayerLogTable } from '../../prayerLog/tables';
 import { selectFormatLocale } from '../../settings/selectors';
 import { useAppSelector } from '../../state/hooks';
 import { SPACING } from '../../theme/tokens';
@@ -83,6 +85,11 @@ export function TimesScreen(): ReactElement | null {
           </Group>
         </SwipeArea>
       </View>
+      <LogDayLoader
+        table={prayerLogTable}
+        date={day.date}
+        failureMessage={t('prayerLog.dayLoadFailed')}
+      />
       <EstimateNotice day={day} />
       <AlertHints />
       <Deferred>

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { LogDayLoader } from '../../components/dailyLog/LogLoader';
 import { QuoteCard } from '../../components/library/QuoteCard';
 import { Group } from '../../components/ui/Group';
 import { Row } from '../../components/ui/Row';
@@ -9,6 +10,7 @@ import {
   selectIftarSupplication,
   selectRamadanPhase,
 } from '../../ramadan/selectors';
+import { fastingDaysTable } from '../../ramadan/tables';
 import { selectFormatLocale } from '../../settings/selectors';
 import { useAppSelector } from '../../state/hooks';
 import { formatDate } from '../../time/format';
@@ -17,6 +19,7 @@ import { FastCheckRow } from './FastCheckRow';
 import { FastCountdown } from './FastCountdown';
 
 export function RamadanCard(): ReactElement | null {
+  const { t } = useTranslation();
   const phase = useAppSelector(selectRamadanPhase);
   if (!phase) {
     return null;
@@ -40,6 +43,13 @@ export function RamadanCard(): ReactElement | null {
           <FastCheckRow date={phase.markableDate} />
         )}
       </Group>
+      {phase.markableDate !== null && (
+        <LogDayLoader
+          table={fastingDaysTable}
+          date={phase.markableDate}
+          failureMessage={t('ramadan.dayLoadFailed')}
+        />
+      )}
     </>
   );
 }
