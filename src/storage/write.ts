@@ -8,7 +8,7 @@ import {
   tableLoaded,
   writeFailed,
 } from './storageSlice';
-import { DOCUMENT_ID, indexRowsById, type Document, type Table } from './table';
+import { DOCUMENT_ID, type Document, type Table } from './table';
 import { withDatabase } from './withDatabase';
 
 /**
@@ -37,21 +37,8 @@ export function saveRows<Row>(
   table: Table<Row>,
   rows: readonly Row[],
 ): WriteThunk {
-  return createWriteThunk(table, async (database, dispatch) => {
-    const slots = await readSlots(
-      database,
-      table,
-      rows.map(row => table.getId(row)),
-    );
-    await database.setMany(
-      Object.fromEntries(
-        slots.map(({ key }, index) => [key, encodeRow(table, rows[index])]),
-      ),
-    );
-    dispatch(
-      rowsReceived({ tableName: table.name, rows: indexRowsById(table, rows) }),
-    );
-  });
+  const ids = rows.map(row => table.getId(row));
+  return updateRows(table, ids, (_, index) => rows[index]);
 }
 
 /**
