@@ -2,11 +2,10 @@ import { getTranslator } from '../i18n/i18n';
 import type { AuthenticationResult } from '../services/authenticator';
 import { selectLanguage } from '../settings/selectors';
 import type { AppThunk, RootState } from '../state/types';
-import { selectRow } from '../storage/selectors';
+import { selectUnreadableKeys, selectRow } from '../storage/selectors';
 import { DOCUMENT_ID } from '../storage/table';
 import { updateDocument } from '../storage/write';
 import { journalUnlocked, selectUnlockSession } from './journalSlice';
-import { selectUnreadableRowCount } from './selectors';
 import { journalLock } from './tables';
 
 /** Prompts are serialized, so that a double tap shows one. */
@@ -16,7 +15,7 @@ const PROMPT_TASK_KEY = 'journal/prompt';
 export function selectIsJournalLockEnabled(state: RootState): boolean {
   return (
     selectRow(state, journalLock, DOCUMENT_ID)?.isEnabled ??
-    selectUnreadableRowCount(state, journalLock) > 0
+    selectUnreadableKeys(state, journalLock).length > 0
   );
 }
 

@@ -2,15 +2,13 @@ import { createSelector } from '@reduxjs/toolkit';
 import { selectLimits } from '../premium/selectors';
 import { selectDeviceTimeZone } from '../state/deviceSlice';
 import type { RootState } from '../state/types';
-import { filterTableKeys } from '../storage/readRows';
 import {
+  selectUnreadableKeys,
   selectDocument,
   selectRow,
   selectRows,
   selectTableStatus,
-  selectUnreadableValues,
 } from '../storage/selectors';
-import type { Table } from '../storage/table';
 import type { IsoDate } from '../time/isoDate';
 import { getZonedDate } from '../time/timeZone';
 import { hasUnsavedChanges } from './draftRules';
@@ -90,18 +88,10 @@ export function selectIsDraftOverLimit(
   );
 }
 
-export function selectUnreadableRowCount(
-  state: RootState,
-  table: Table,
-): number {
-  const keys = selectUnreadableValues(state).map(value => value.key);
-  return filterTableKeys(table, keys).length;
-}
-
 export function selectUnreadableEntryCount(state: RootState): number {
   return (
-    selectUnreadableRowCount(state, journalEntries) +
-    selectUnreadableRowCount(state, journalDrafts)
+    selectUnreadableKeys(state, journalEntries).length +
+    selectUnreadableKeys(state, journalDrafts).length
   );
 }
 
