@@ -1,9 +1,11 @@
-import type { ContentBundle, Supplication } from '../library/bundleSchema';
+import {
+  SCHEDULE_DAYS_PER_MONTH,
+  type ContentBundle,
+  type Supplication,
+} from '../library/bundleSchema';
 import type { IsoDate } from '../time/isoDate';
 import { getEventsOnDate } from './events';
 import { toHijri, type HijriConfig } from './hijri';
-
-const SCHEDULE_DAYS_PER_MONTH = 30;
 
 /** The supplication of an event on `date` takes precedence over that of its Hijri day. */
 export function getSupplicationOfDay(

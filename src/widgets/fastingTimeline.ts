@@ -1,3 +1,4 @@
+import { DAYS_PER_WEEK } from '../calendar/weeks';
 import type { Language } from '../i18n/language';
 import { formatDate, type FormatLocale } from '../time/format';
 import { getWidgetLabels } from './labels';
@@ -9,7 +10,6 @@ import {
   type CountdownTimeline,
 } from './types';
 
-const DAYS_PER_WEEK = 7;
 const UPCOMING_DAY_COUNT = 4;
 const FASTING_TIMES = ['imsak', 'maghrib'] as const;
 

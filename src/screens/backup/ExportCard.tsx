@@ -2,20 +2,19 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { exportData, type ExportResult } from '../../backup/exportData';
+import { useLastExportLabel } from '../../components/journal/useLastExportLabel';
 import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
 import { Notice } from '../../components/ui/Notice';
 import { ProgressStatus } from '../../components/ui/ProgressStatus';
 import { Text } from '../../components/ui/Text';
-import { selectLastExportDate } from '../../journal/selectors';
-import { selectFormatLocale } from '../../settings/selectors';
-import { useAppDispatch, useAppSelector } from '../../state/hooks';
+import { useAppDispatch } from '../../state/hooks';
 import { ALL_TABLES } from '../../store/tables';
-import { formatDate } from '../../time/format';
 
 export function ExportCard(): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const lastExportLabel = useLastExportLabel();
   const [progress, setProgress] = useState<number>();
   const [result, setResult] = useState<ExportResult>();
   const abortController = useRef<AbortController>(undefined);
@@ -64,7 +63,9 @@ export function ExportCard(): ReactElement {
         onPress={() => startExport()}
       />
       {progress === undefined ? (
-        <LastExportDate />
+        <Text variant="footnote" color="secondaryText" align="center">
+          {lastExportLabel}
+        </Text>
       ) : (
         <ProgressStatus
           label={t('backup.export.preparing')}
@@ -72,21 +73,6 @@ export function ExportCard(): ReactElement {
         />
       )}
     </Card>
-  );
-}
-
-function LastExportDate(): ReactElement {
-  const { t } = useTranslation();
-  const locale = useAppSelector(selectFormatLocale);
-  const date = useAppSelector(selectLastExportDate);
-  return (
-    <Text variant="footnote" color="secondaryText" align="center">
-      {date === null
-        ? t('journal.backup.neverExported')
-        : t('journal.backup.lastExport', {
-            date: formatDate(date, 'long', locale),
-          })}
-    </Text>
   );
 }
 

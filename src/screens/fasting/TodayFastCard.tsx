@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { formatHijriDate } from '../../calendar/format';
 import { toHijri } from '../../calendar/hijri';
+import { useCityClock } from '../../components/places/useCityClock';
 import { useFastStatus } from '../../components/ramadan/useFastStatus';
 import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
@@ -11,10 +12,7 @@ import { LiveText } from '../../components/ui/LiveText';
 import { Text } from '../../components/ui/Text';
 import type { PrayerConfig, PrayerDay } from '../../prayer/types';
 import { isNonFastingDay } from '../../ramadan/eid';
-import { selectFormatLocale } from '../../settings/selectors';
-import { useAppSelector } from '../../state/hooks';
 import { SPACING } from '../../theme/tokens';
-import { formatClockTime } from '../../time/format';
 
 interface TodayFastCardProps {
   day: PrayerDay;
@@ -46,24 +44,23 @@ export function TodayFastCard({
           detail={t('ramadan.eid.noFast')}
         />
       ) : (
-        <FastControls day={day} config={config} />
+        <FastControls day={day} />
       )}
     </Card>
   );
 }
 
-function FastControls({ day, config }: TodayFastCardProps): ReactElement {
+function FastControls({ day }: { day: PrayerDay }): ReactElement {
   const { t } = useTranslation();
-  const locale = useAppSelector(selectFormatLocale);
+  const formatTime = useCityClock();
   const { status, setStatus } = useFastStatus(day.date);
-  const { timeZone } = config.city;
   return (
     <>
       <Summary
         title={t(`ramadan.today.${status}`)}
         detail={t('prayer.method.preview', {
-          imsak: formatClockTime(day.imsak, timeZone, locale),
-          iftar: formatClockTime(day.maghrib, timeZone, locale),
+          imsak: formatTime(day.imsak),
+          iftar: formatTime(day.maghrib),
         })}
       />
       {status === 'unmarked' ? (

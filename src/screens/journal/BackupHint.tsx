@@ -2,22 +2,18 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useLastExportLabel } from '../../components/journal/useLastExportLabel';
 import { useIsLargeText } from '../../components/ui/fontScale';
 import { Icon } from '../../components/ui/Icon';
 import { Text } from '../../components/ui/Text';
 import { Touchable } from '../../components/ui/Touchable';
-import { selectLastExportDate } from '../../journal/selectors';
-import { selectFormatLocale } from '../../settings/selectors';
-import { useAppSelector } from '../../state/hooks';
 import { SPACING } from '../../theme/tokens';
-import { formatDate } from '../../time/format';
 
 export function BackupHint(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isLargeText = useIsLargeText();
-  const locale = useAppSelector(selectFormatLocale);
-  const exportDate = useAppSelector(selectLastExportDate);
+  const lastExportLabel = useLastExportLabel();
   return (
     <Touchable onPress={() => navigation.navigate('Backup')} style={styles.row}>
       {!isLargeText && <Icon name="shield" size={20} color="secondaryText" />}
@@ -26,11 +22,7 @@ export function BackupHint(): ReactElement {
           {t('journal.backup.onDevice')}
         </Text>
         <Text variant="footnote" color="accent" weight="500">
-          {exportDate === null
-            ? t('journal.backup.neverExported')
-            : t('journal.backup.lastExport', {
-                date: formatDate(exportDate, 'long', locale),
-              })}
+          {lastExportLabel}
         </Text>
       </View>
       <Icon name="chevronRight" size={16} color="secondaryText" />

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useCityClock } from '../../components/places/useCityClock';
 import { Group } from '../../components/ui/Group';
 import { Row } from '../../components/ui/Row';
 import { explainPrayerTime } from '../../prayer/explainPrayerTime';
@@ -9,9 +10,6 @@ import {
   type PrayerConfig,
   type PrayerDay,
 } from '../../prayer/types';
-import { selectFormatLocale } from '../../settings/selectors';
-import { useAppSelector } from '../../state/hooks';
-import { formatClockTime } from '../../time/format';
 
 interface MethodExplanationProps {
   day: PrayerDay;
@@ -25,7 +23,7 @@ export function MethodExplanation({
   onOpenSettings,
 }: MethodExplanationProps): ReactElement {
   const { t } = useTranslation();
-  const locale = useAppSelector(selectFormatLocale);
+  const formatTime = useCityClock();
   return (
     <>
       <Group>
@@ -41,7 +39,7 @@ export function MethodExplanation({
           <Row
             key={name}
             title={getPrayerLabel(t, name, config.method)}
-            value={formatClockTime(day[name], config.city.timeZone, locale)}
+            value={formatTime(day[name])}
             subtitle={explainPrayerTime(t, name, day, config)}
           />
         ))}

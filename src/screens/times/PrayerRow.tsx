@@ -1,17 +1,16 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useCityClock } from '../../components/places/useCityClock';
 import { useIsLargeText } from '../../components/ui/fontScale';
 import { Text } from '../../components/ui/Text';
 import { findAdjacentDay } from '../../prayer/adjacentDay';
 import { getFastingLabel, getPrayerLabel } from '../../prayer/labels';
 import { selectPrayerPeriod } from '../../prayer/selectors';
 import type { PrayerConfig, PrayerDay, PrayerName } from '../../prayer/types';
-import { selectFormatLocale } from '../../settings/selectors';
 import { useAppSelector } from '../../state/hooks';
 import { createThemedStyles } from '../../theme/theme';
 import { MIN_TOUCH_SIZE, SPACING } from '../../theme/tokens';
-import { formatClockTime } from '../../time/format';
 import { BellToggle } from './BellToggle';
 import { PrayerCheck } from './PrayerCheck';
 
@@ -25,7 +24,7 @@ export function PrayerRow({ name, day, config }: PrayerRowProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const isLargeText = useIsLargeText();
-  const locale = useAppSelector(selectFormatLocale);
+  const formatTime = useCityClock();
   const currentTime = useAppSelector(selectPrayerPeriod)?.previous;
   const isCurrent = currentTime?.name === name && currentTime.date === day.date;
   const { timeZone } = config.city;
@@ -37,7 +36,7 @@ export function PrayerRow({ name, day, config }: PrayerRowProps): ReactElement {
   const caption =
     name === 'fajr' && day.imsak !== day.fajr
       ? t('prayer.times.imsakAt', {
-          time: formatClockTime(day.imsak, timeZone, locale),
+          time: formatTime(day.imsak),
         })
       : getFastingLabel(t, name, config.method);
   const labels = (
@@ -70,7 +69,7 @@ export function PrayerRow({ name, day, config }: PrayerRowProps): ReactElement {
           {!isLargeText && labels}
           <View style={styles.time}>
             <Text variant="headline" color={color} weight={weight} tabular>
-              {formatClockTime(day[name], timeZone, locale)}
+              {formatTime(day[name])}
             </Text>
             {adjacentDay && (
               <Text variant="caption" color="secondaryText">
